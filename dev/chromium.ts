@@ -1,0 +1,22 @@
+import which from 'which';
+import { loopback } from './addresses';
+
+export function findChromium() {
+  const named = process.env.CHROMIUM_PATH;
+  return (named ? [named] : ['chromium', 'chromium-browser', 'google-chrome'])
+    .map(name => which.sync(name, { nothrow: true }))
+    .find(path => path !== null);
+}
+
+/** Playwright's launch options for the installed browser, kept off the internet. */
+export const launchOptions = () => ({
+  executablePath: findChromium(),
+  args: [
+    `--host-resolver-rules=MAP * ~NOTFOUND , EXCLUDE ${loopback}`,
+    '--disable-background-networking',
+    '--disable-component-update',
+    '--disable-sync',
+    '--disable-quic',
+    '--disable-gpu',
+  ],
+});
