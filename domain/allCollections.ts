@@ -1,0 +1,6 @@
+import type { Collection } from './collections';
+import * as records from './records';
+
+export const ALL_COLLECTIONS = Object.values<unknown>(records).filter(
+  (value): value is Collection => value instanceof Object && 'readers' in value,
+);
