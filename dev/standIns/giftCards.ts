@@ -1,0 +1,5 @@
+import type { Outside } from './outside';
+
+export function createGiftCardsStandIn(_outside: Outside) {
+  return { gateway: {}, controls: {} };
+}
