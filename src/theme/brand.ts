@@ -1,0 +1,16 @@
+/** Colours that stay the same in light and dark. */
+export const brand = {
+  charcoal: '#1F2937',
+  /** Text and icons on charcoal or on an area's gradient. */
+  onDeep: '#FFFFFF',
+  /** A lighter patch on charcoal or on an area's gradient. */
+  sheen: 'rgba(255, 255, 255, 0.16)',
+  penny: {
+    edge: '#B45309',
+    rim: '#F59E0B',
+    face: '#FCD34D',
+    cheek: '#FB923C',
+    features: '#78350F',
+    tick: '#059669',
+  },
+} as const;
