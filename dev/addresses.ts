@@ -18,13 +18,12 @@ export function portsFrom(app: number) {
   };
 }
 
-export function urlsFrom(appPort: number, host = loopback) {
+export function urlsFrom(appPort: number) {
   const ports = portsFrom(appPort);
   return {
-    app: `http://${host}:${ports.app}`,
-    functions: `http://${host}:${ports.functions}/${projectId}/us-central1`,
-    firestore: `http://${host}:${ports.firestore}`,
-    auth: `http://${host}:${ports.auth}`,
-    hub: `http://${host}:${ports.hub}`,
+    app: `http://${loopback}:${ports.app}`,
+    functions: `http://${loopback}:${ports.functions}/${projectId}/us-central1`,
+    firestore: `http://${loopback}:${ports.firestore}`,
+    auth: `http://${loopback}:${ports.auth}`,
   };
 }

@@ -37,7 +37,6 @@ export async function prepareCliFolder(appPort: number) {
     TMPDIR: folder,
     NO_UPDATE_NOTIFIER: '1',
     npm_config_offline: 'true',
-    METADATA_SERVER_DETECTION: 'none',
     // Otherwise functions are discovered through a server on a random port.
     FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
     FUNCTIONS_DISCOVERY_TIMEOUT: '60',
@@ -48,14 +47,12 @@ export async function prepareCliFolder(appPort: number) {
   return { folder, env };
 }
 
-/** What points Firebase's Node libraries, and our own tools, at a stack. */
+/** What points Firebase's Node libraries at a stack. */
 export function clientEnv(appPort: number) {
   const ports = portsFrom(appPort);
   return {
-    TIDYPENNY_PORT: String(appPort),
     GCLOUD_PROJECT: projectId,
     FIRESTORE_EMULATOR_HOST: `${loopback}:${ports.firestore}`,
     FIREBASE_AUTH_EMULATOR_HOST: `${loopback}:${ports.auth}`,
-    METADATA_SERVER_DETECTION: 'none',
   };
 }

@@ -1,6 +1,7 @@
 import { createWriteStream } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import { stripVTControlCharacters } from 'node:util';
 import { execa } from 'execa';
 import { projectId } from '../addresses';
 import { clientEnv, prepareCliFolder } from './emulatorConfig';
@@ -22,8 +23,15 @@ export async function startEmulators(options: EmulatorOptions) {
   await requireFirebaseCli();
   await requireFreePorts(port);
   const { folder, env } = await prepareCliFolder(port);
-  const log = path.join(folder, 'emulators.log');
+  const log = path.relative('.', path.join(folder, 'emulators.log'));
+  const stackEnv = {
+    TIDYPENNY_PORT: String(port),
+    TIDYPENNY_CLOCK_FILE: path.resolve(dataFolder ?? folder, 'clock'),
+    METADATA_SERVER_DETECTION: 'none',
+  };
+  interrupted.throwIfAborted();
 
+  console.log('Starting the Firebase emulators…');
   const cli = execa(
     'firebase',
     [
@@ -40,10 +48,7 @@ export async function startEmulators(options: EmulatorOptions) {
     ],
     {
       cwd: folder,
-      env: {
-        ...env,
-        TIDYPENNY_CLOCK_FILE: path.resolve(dataFolder ?? folder, 'clock'),
-      },
+      env: { ...env, ...stackEnv },
       stdin: 'ignore',
       all: true,
       buffer: false,
@@ -60,8 +65,7 @@ export async function startEmulators(options: EmulatorOptions) {
   cli.all.pipe(createWriteStream(log));
   const lines = createInterface({ input: cli.all });
   const stopped = cli.then(
-    () =>
-      new SetupError(`The emulators stopped. See ${path.relative('.', log)}.`),
+    () => new SetupError(`The emulators stopped. See ${log}.`),
   );
   await new Promise<void>((resolve, reject) => {
     lines.on('line', line => line.includes('All emulators ready') && resolve());
@@ -69,7 +73,7 @@ export async function startEmulators(options: EmulatorOptions) {
   });
   interrupted.throwIfAborted();
 
-  lines.on('line', line => onLine?.(line));
-  Object.assign(process.env, clientEnv(port));
-  return { stopped };
+  lines.on('line', line => onLine?.(stripVTControlCharacters(line)));
+  Object.assign(process.env, stackEnv, clientEnv(port));
+  return { stopped, log };
 }

@@ -1,18 +1,13 @@
-import { startEmulators } from './emulators';
 import { testPort } from './prerequisites';
 import { run, script, SetupError } from './script';
-
-const stacks = new Map([
-  ['database', (port: number) => startEmulators({ port })],
-]);
+import { stacks } from './stacks';
 
 await script(async () => {
   const [name = '', file, ...args] = process.argv.slice(2);
-  const start = stacks.get(name);
+  const start = new Map(Object.entries(stacks)).get(name);
   if (!start || !file) {
-    throw new SetupError(
-      `Usage: npm run with -- <${[...stacks.keys()].join('|')}> <command…>`,
-    );
+    const names = Object.keys(stacks).join('|');
+    throw new SetupError(`Usage: npm run with -- <${names}> <command…>`);
   }
   await start(testPort());
   return run(file, args);

@@ -6,7 +6,7 @@ export class SetupError extends Error {}
 const interruption = new AbortController();
 const cleanups: (() => unknown)[] = [];
 
-/** Aborts on Ctrl-C. */
+/** Aborts on Ctrl-C, and when the script ends. */
 export const interrupted = interruption.signal;
 
 /** Cleanups run when the script ends for any reason, the latest first. */
@@ -40,6 +40,7 @@ export async function script(main: () => Promise<boolean | void>) {
     }
     return false;
   });
+  interruption.abort();
   for (const cleanup of cleanups) {
     await cleanup();
   }

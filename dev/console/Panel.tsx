@@ -1,0 +1,13 @@
+import type { PropsWithChildren } from 'react';
+
+type Props = PropsWithChildren<{ title: string; hint?: string }>;
+
+export function Panel({ title, hint, children }: Props) {
+  return (
+    <section className="panel" aria-label={title}>
+      <h2>{title}</h2>
+      {hint && <p className="muted">{hint}</p>}
+      {children}
+    </section>
+  );
+}

@@ -1,0 +1,48 @@
+import express, { type ErrorRequestHandler } from 'express';
+import { onRequest } from 'firebase-functions/https';
+import type { World } from '../../functions/src/core/world';
+import { sweep } from '../../functions/src/schedule/sweep';
+import { clockOffset, setClock } from '../clock';
+import type { StandIns } from '../standIns';
+import { nextMilestone } from './milestones';
+
+type Control = (...args: unknown[]) => unknown;
+
+const showError: ErrorRequestHandler = (error, _request, response, _next) => {
+  response.status(500).type('text').send(error.message);
+};
+
+/** What the console page, and the app's dev entries, use to play the outside world. */
+export function createDevConsole(world: World, standIns: StandIns) {
+  const routes = express();
+
+  routes.get('/clock', (_request, response) => {
+    response.json({ result: clockOffset() });
+  });
+  routes.post('/clock', (request, response) => {
+    setClock(request.body.to);
+    response.json({ result: clockOffset() });
+  });
+  routes.post('/milestone', async (request, response) => {
+    response.json({ result: await nextMilestone(world, request.body.name) });
+  });
+  routes.post('/sweep', async (_request, response) => {
+    response.json({ result: await sweep(world) });
+  });
+
+  for (const [standIn, controls] of Object.entries(standIns.controls)) {
+    for (const [name, control] of Object.entries(controls)) {
+      routes.post(`/controls/${standIn}/${name}`, async (request, response) => {
+        response.json({ result: await (control as Control)(...request.body) });
+      });
+    }
+  }
+
+  for (const [name, page] of Object.entries(standIns.pages)) {
+    routes.all(`/pages/${name}`, async ({ method, query, body }, response) => {
+      response.send(await page({ method, params: { ...query, ...body } }));
+    });
+  }
+
+  return onRequest({ cors: true }, routes.use(showError));
+}

@@ -1,0 +1,42 @@
+import { once } from 'node:events';
+import { mkdir } from 'node:fs/promises';
+import { sweep } from '../../functions/src/schedule/sweep';
+import { urlsFrom } from '../addresses';
+import { createRemoteDriver } from '../driver/remote';
+import { poll } from '../poll';
+import { startBackend } from './backend';
+import { devPort } from './prerequisites';
+import { atEnd, interrupted, script } from './script';
+import { serveWeb } from './web';
+
+const dataFolder = '.data';
+
+/** The deployed scheduler runs each minute. This one hurries, since the dev clock can jump. */
+const SWEEP_PAUSE_MS = 5000;
+
+await script(async () => {
+  const ctrlC = once(interrupted, 'abort');
+  const port = devPort();
+  await mkdir(dataFolder, { recursive: true });
+  const backend = await startBackend({ port, dataFolder });
+  await Promise.all([backend.warmUp(), serveWeb('dev', port)]);
+  await backend.rebuildOnChange();
+
+  const driver = createRemoteDriver();
+  atEnd(poll(() => sweep(driver.world), SWEEP_PAUSE_MS));
+
+  const { app } = urlsFrom(port);
+  console.log(`
+TidyPenny is ready.
+
+  App      ${app}
+  Console  ${app}/console  (texts and sign-in codes, checkouts, the clock)
+
+Ctrl-C stops everything and keeps the data in ${dataFolder}/.`);
+
+  await Promise.race([
+    ctrlC,
+    backend.stopped.then(error => Promise.reject(error)),
+  ]);
+  console.log('\nSaving the data and stopping…');
+});

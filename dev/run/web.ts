@@ -1,0 +1,32 @@
+import waitFor from 'p-wait-for';
+import { loopback, urlsFrom } from '../addresses';
+import { atEnd, run, SetupError } from './script';
+
+const vite = (...args: string[]) =>
+  run('vite', [...args, '--config=dev/web/vite.config.mts'], {
+    stdio: ['pipe', 'inherit', 'inherit'],
+  });
+
+export async function buildWeb() {
+  if (!(await vite('build'))) {
+    throw new SetupError('The app does not build for the browser.');
+  }
+}
+
+/** Serves the app until the script ends: `dev` from source with reload, `preview` as last built. */
+export async function serveWeb(command: 'dev' | 'preview', port: number) {
+  const server = vite(
+    command,
+    `--host=${loopback}`,
+    `--port=${port}`,
+    '--strictPort',
+  );
+  atEnd(() => server);
+  const answers = () => fetch(urlsFrom(port).app).then(Boolean, () => false);
+  await Promise.race([
+    waitFor(answers),
+    server.then(() =>
+      Promise.reject(new SetupError('The web server stopped.')),
+    ),
+  ]);
+}
