@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { familyCollection, type RecordOf } from '../collections';
 import { areaField, centsField, dayField, instantField } from '../fields';
-import type { AreaKind } from '../money';
+import { ZERO, type AreaKind } from '../money';
 import { actorField } from './family';
 
 export const FUNDS_ID = 'balance';
@@ -13,6 +13,13 @@ export const Funds = familyCollection('funds', 'parents', {
   owedCents: centsField,
 });
 export type FamilyFunds = RecordOf<typeof Funds>;
+
+/** A balance has no document until its first leg. */
+export const NO_FUNDS: FamilyFunds = {
+  id: FUNDS_ID,
+  balanceCents: ZERO,
+  owedCents: ZERO,
+};
 
 export const areaId = (childId: string, kind: AreaKind) => `${childId}_${kind}`;
 

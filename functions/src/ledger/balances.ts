@@ -1,14 +1,24 @@
-import { ZERO, type AreaKind } from '../../../domain/money';
+import { AREA_KINDS, ZERO, type AreaKind } from '../../../domain/money';
 import {
   areaId,
   Areas,
   Funds,
   FUNDS_ID,
-  type FamilyFunds,
+  NO_FUNDS,
 } from '../../../domain/records/ledger';
 import type { Reader } from '../core/reader';
+import type { Work } from '../core/work';
 
-// A balance has no document until its first leg.
+export function openAreas(work: Work, childId: string) {
+  for (const kind of AREA_KINDS) {
+    work.add(Areas, {
+      id: areaId(childId, kind),
+      childId,
+      kind,
+      balanceCents: ZERO,
+    });
+  }
+}
 
 export const areaBalance = async (
   reader: Reader,
@@ -16,12 +26,8 @@ export const areaBalance = async (
   kind: AreaKind,
 ) => (await reader.get(Areas, areaId(childId, kind)))?.balanceCents ?? ZERO;
 
-export const familyFunds = async (reader: Reader): Promise<FamilyFunds> =>
-  (await reader.get(Funds, FUNDS_ID)) ?? {
-    id: FUNDS_ID,
-    balanceCents: ZERO,
-    owedCents: ZERO,
-  };
+export const familyFunds = async (reader: Reader) =>
+  (await reader.get(Funds, FUNDS_ID)) ?? NO_FUNDS;
 
 /** Legs for a charge that cannot be refused: the family owes what its balance does not cover. */
 export async function chargeFamily(reader: Reader, amount: number) {

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { useOnline } from '../hooks/useOnline';
+import { Banner } from './Banner';
+import { Button, type ButtonProps } from './Button';
+
+interface Props extends ButtonProps {
+  /** The call's outcome is unknown, and the app is finding out. */
+  checking?: boolean;
+}
+
+/** A button that moves money. Without the server it is disabled, and says why. */
+export function MoneyButton({ checking, disabledReason, ...button }: Props) {
+  const { t } = useTranslation();
+  const usable = useOnline() || button.busy;
+  return (
+    <>
+      {checking && <Banner icon="sync" text={t('common.checking')} />}
+      <Button
+        {...button}
+        disabledReason={
+          usable ? disabledReason : t('common.offline.moneyDisabled')
+        }
+      />
+    </>
+  );
+}

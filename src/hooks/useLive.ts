@@ -1,0 +1,69 @@
+import { useEffect, useEffectEvent, useMemo, useReducer } from 'react';
+import { shallowEqual } from 'react-redux';
+import type { Collection, Stored } from '../../domain/collections';
+import { ref } from '../../domain/query';
+import type { Source } from '../api/api';
+import { appliesTo, keyOf, type Expectation } from '../store/live';
+import { watch } from '../store/watch';
+import { useSession } from './useSession';
+import { useAppDispatch, useAppSelector } from './useStore';
+
+/** `pending` marks a row that shows a change which the server has yet to confirm. */
+export type Shown<T> = T & { pending?: true };
+
+export interface Live<Data> {
+  /** Undefined until the cache or the server has it. */
+  data: Data | undefined;
+  failed: boolean;
+  retry(): void;
+}
+
+const asExpected = <T extends Stored>(stored: T, expectations: Expectation[]) =>
+  expectations.reduce<Shown<T>>(
+    (row, expectation) =>
+      appliesTo(expectation, row)
+        ? { ...row, ...expectation.to, pending: true }
+        : row,
+    stored,
+  );
+
+/** Rows that follow the server while the component is mounted, starting from the offline cache. */
+export function useLive<T extends Stored>(
+  source: Source<T> | null,
+): Live<Shown<T>[]> {
+  const dispatch = useAppDispatch();
+  const { familyId } = useSession();
+  const [attempt, retry] = useReducer(count => count + 1, 0);
+  const key = source ? keyOf(source) : '';
+
+  const start = useEffectEvent(() =>
+    source ? dispatch(watch(familyId, source)) : undefined,
+  );
+  useEffect(() => start(), [key, attempt]);
+
+  const rows = useAppSelector(
+    state => state.live.entries[key] as T[] | undefined,
+  );
+  const failed = useAppSelector(state => key in state.live.failed);
+  const expectations = useAppSelector(
+    state =>
+      state.live.expectations.filter(
+        ({ collection }) => collection === source?.collection.name,
+      ),
+    shallowEqual,
+  );
+  const data = useMemo(
+    () => rows?.map(row => asExpected(row, expectations)),
+    [rows, expectations],
+  );
+  return { data, failed, retry };
+}
+
+/** One record, or null if there is none. The rules refuse a child a record that does not exist. */
+export function useRecord<T extends Stored>(
+  collection: Collection<T>,
+  id: string | undefined,
+): Live<Shown<T> | null> {
+  const live = useLive(id === undefined ? null : ref(collection, id));
+  return { ...live, data: live.data && (live.data[0] ?? null) };
+}

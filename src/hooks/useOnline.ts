@@ -1,0 +1,5 @@
+import { selectConnection } from '../store/connection';
+import { useAppSelector } from './useStore';
+
+export const useOnline = () =>
+  useAppSelector(state => selectConnection(state) === 'online');

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { Families } from '../../domain/records/family';
+import { Loaded } from '../components/Loaded';
+import { OfflineBanner } from '../components/OfflineBanner';
+import { Screen, ScreenNoticeContext } from '../components/Screen';
+import { FamilyContext } from '../hooks/useFamily';
+import { useRecord } from '../hooks/useLive';
+import { useSession } from '../hooks/useSession';
+import { ScreenStack } from './ScreenStack';
+
+const offlineBanner = <OfflineBanner />;
+
+export function SignedIn() {
+  const { t } = useTranslation();
+  const { familyId, role } = useSession();
+  const family = useRecord(Families, familyId);
+  if (!family.data) {
+    return (
+      <Screen title={t('common.appName')} onBack={false}>
+        <Loaded live={family} />
+      </Screen>
+    );
+  }
+  return (
+    <FamilyContext value={family.data}>
+      <ScreenNoticeContext value={offlineBanner}>
+        <ScreenStack audience={role} />
+      </ScreenNoticeContext>
+    </FamilyContext>
+  );
+}

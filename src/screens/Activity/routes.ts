@@ -1,0 +1,7 @@
+import type { Routes } from '../../navigation/route';
+
+export type ActivityParams = {
+  MoneyHistory: { childId: string };
+};
+
+export const activityRoutes: Routes<ActivityParams> = {};

@@ -1,0 +1,58 @@
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import type { Api } from '../api/api';
+import type { Firebase } from '../api/firebase';
+import type { Platform } from '../services/platform';
+import { connectionChanged, selectConnection } from './connection';
+import { recoverConnection, saveChanges } from './effects';
+import { stillCurrent } from './live';
+import { rootReducer } from './rootReducer';
+import { restore } from './signIn';
+import type { Dispatch, RootState, Services, Thunk } from './types';
+
+export function createStore(
+  platform: Platform,
+  connect: () => Promise<Firebase>,
+) {
+  let api: Promise<Api> | undefined;
+  const services: Services = {
+    platform,
+    subscriptions: new Map(),
+    api: () =>
+      (api ??= Promise.all([import('../api/openApi'), connect()]).then(
+        ([{ openApi }, firebase]) => openApi(firebase),
+      )),
+  };
+
+  const effects = createListenerMiddleware<RootState, Dispatch, Services>({
+    extra: services,
+    onError: platform.reportCrash,
+  });
+  saveChanges(effects.startListening);
+  recoverConnection(effects.startListening);
+
+  return configureStore({
+    reducer: rootReducer,
+    middleware: defaults =>
+      defaults({ thunk: { extraArgument: services } }).prepend(
+        effects.middleware,
+      ),
+  });
+}
+
+/** Restores the last session and follows the network, until the returned function is called. */
+export const start =
+  (): Thunk<() => void> =>
+  (dispatch, getState, { platform }) => {
+    dispatch(restore()).catch(platform.reportCrash);
+    const stops = [
+      platform.watchNetwork(network =>
+        dispatch(connectionChanged({ network })),
+      ),
+      platform.clock.watch(() => {
+        if (selectConnection(getState()) === 'online') {
+          dispatch(stillCurrent(platform.clock.now()));
+        }
+      }),
+    ];
+    return () => stops.forEach(stop => stop());
+  };
