@@ -1,8 +1,10 @@
+import { useEffect, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useEased } from '../hooks/useEased';
 import { centered } from '../theme/scales';
 import { useAppTheme } from '../theme/useAppTheme';
 
+const BURST_MS = 1800;
 const TONES = ['emerald', 'amber', 'indigo', 'cyan', 'red'] as const;
 const REACHES = [60, 80, 100, 120, 140, 160];
 // Turning by the golden angle scatters the pieces evenly without a pattern showing.
@@ -19,7 +21,15 @@ const PIECES = REACHES.flatMap(reach =>
 /** One burst of confetti over its parent when it appears, and nothing under reduced motion. */
 export function Celebration() {
   const { tones } = useAppTheme();
-  const progress = useEased(1, { from: 0, duration: 1800 });
+  const progress = useEased(1, { from: 0, duration: BURST_MS });
+  const [over, setOver] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setOver(true), BURST_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (over) {
+    return null;
+  }
   const through = (outputRange: number[] | string[]) =>
     progress.interpolate({ inputRange: [0, 0.85, 1], outputRange });
   return (
@@ -46,6 +56,6 @@ export function Celebration() {
 }
 
 const styles = StyleSheet.create({
-  layer: { ...centered, overflow: 'hidden', pointerEvents: 'none' },
+  layer: { ...centered, zIndex: 1, pointerEvents: 'none' },
   piece: { position: 'absolute', width: 8, height: 13, borderRadius: 3 },
 });

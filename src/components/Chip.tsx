@@ -12,6 +12,8 @@ export interface ChipProps {
   role?: 'button' | 'radio' | 'checkbox';
   icon?: IconName;
   disabled?: boolean;
+  /** Shares a Row's width with its neighbours. */
+  grow?: boolean;
   /** The long form of a short label: "Monday" for "Mon". */
   accessibilityLabel?: string;
 }
@@ -23,6 +25,7 @@ export function Chip({
   role = 'button',
   icon,
   disabled,
+  grow,
   accessibilityLabel,
 }: ChipProps) {
   const styles = useStyles();
@@ -37,6 +40,7 @@ export function Chip({
       onPress={onPress}
       style={[
         styles.chip,
+        grow && styles.grow,
         selected && styles.selected,
         disabled && styles.disabled,
       ]}
@@ -62,6 +66,7 @@ const useStyles = makeStyles(({ colors, tones }) => ({
     borderColor: colors.outlineVariant,
     backgroundColor: colors.card,
   },
+  grow: { flexGrow: 1, paddingHorizontal: space.xs },
   selected: {
     borderColor: tones.emerald.fill,
     backgroundColor: tones.emerald.fill,

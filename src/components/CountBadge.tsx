@@ -23,7 +23,7 @@ const useStyles = makeStyles(({ tones }) => ({
   anchor: {
     position: 'absolute',
     top: -6,
-    left: 14,
+    left: 17,
     width: 44,
     alignItems: 'flex-start',
     pointerEvents: 'none',

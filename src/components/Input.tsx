@@ -2,7 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { View, type TextInput as NativeInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { makeStyles } from '../theme/makeStyles';
-import { centered, radius, TOUCH_TARGET } from '../theme/scales';
+import { centered, radius, space, TOUCH_TARGET } from '../theme/scales';
 import { Icon, type IconName } from './Icon';
 
 export interface InputProps
@@ -19,6 +19,8 @@ export interface InputProps
 }
 
 const HEIGHT = 56;
+/** Room for two lines, with the first level with the icon. */
+const MULTILINE = { minHeight: 84, paddingTop: 18, paddingBottom: 18 };
 
 export function Input({ label, icon, trailing, style, ...input }: InputProps) {
   const styles = useStyles();
@@ -30,8 +32,11 @@ export function Input({ label, icon, trailing, style, ...input }: InputProps) {
         aria-invalid={input.error}
         outlineStyle={styles.outline}
         contentStyle={[
-          icon && styles.afterIcon,
-          trailing ? styles.beforeTrailing : null,
+          {
+            paddingLeft: icon ? TOUCH_TARGET : space.lg,
+            paddingRight: trailing ? TOUCH_TARGET : space.lg,
+          },
+          input.multiline && MULTILINE,
         ]}
         style={[styles.input, style]}
         {...input}
@@ -52,8 +57,6 @@ export function Input({ label, icon, trailing, style, ...input }: InputProps) {
 const useStyles = makeStyles(({ colors }) => ({
   input: { backgroundColor: colors.card },
   outline: { borderRadius: radius.md },
-  afterIcon: { paddingLeft: TOUCH_TARGET },
-  beforeTrailing: { paddingRight: TOUCH_TARGET },
   slot: {
     ...centered,
     position: 'absolute',

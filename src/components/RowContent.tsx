@@ -18,6 +18,7 @@ export interface RowContentProps extends PropsWithChildren {
   trailing?: ReactNode;
 }
 
+/** Past this text size the words get the row's whole width. */
 const LARGE_TEXT = 1.4;
 
 /** The inside of every kind of row. Children go under the description, and `end` after all else. */
@@ -35,7 +36,8 @@ export function RowContent({
   const crowded = useWindowDimensions().fontScale > LARGE_TEXT;
   return (
     <Row style={[styles.row, !dense && styles.padded]}>
-      {leading ?? (icon && <IconBadge icon={icon} tone={tone} size={48} />)}
+      {leading ??
+        (icon && !crowded && <IconBadge icon={icon} tone={tone} size={48} />)}
       <Stack grow gap="xxs">
         <Text variant="strong">{title}</Text>
         {description ? (
@@ -44,7 +46,7 @@ export function RowContent({
           </Text>
         ) : null}
         {children}
-        {crowded && <Row wrap>{trailing}</Row>}
+        {crowded && trailing ? <Row wrap>{trailing}</Row> : null}
       </Stack>
       {!crowded && trailing}
       {end}

@@ -37,6 +37,7 @@ export function AmountField<Values extends FieldValues, Output>({
           {quickPicks.map(cents => (
             <Chip
               key={cents}
+              grow
               label={formatMoney(cents)}
               selected={field.value === plainAmount(cents)}
               onPress={() => field.onChange(plainAmount(cents))}
