@@ -1,0 +1,27 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import type { Query } from '../../domain/query';
+import { Outbox, Schedules } from '../../domain/records/system';
+
+const QUERIES = path.join(__dirname, '../../domain/queries');
+
+/** Reads as an id, a day or a limit alike. */
+const ANY = '2027-01-15';
+
+/** Queries whose shape depends on their arguments, with arguments for every shape. */
+const ARGUMENTS: Record<string, unknown[][]> = {
+  dueIn: [Schedules, Outbox].map(queue => [queue, ANY, ANY]),
+};
+
+/** Every query of the app and the server. ESLint keeps them all in `domain/queries/`. */
+export const everyQuery = () =>
+  readdirSync(QUERIES)
+    .flatMap(file => Object.entries(require(path.join(QUERIES, file))))
+    .flatMap(([name, build]) =>
+      typeof build === 'function'
+        ? (ARGUMENTS[name] ?? [[ANY, ANY, ANY, ANY]]).map(args => ({
+            name,
+            query: build(...args) as Query,
+          }))
+        : [],
+    );

@@ -1,0 +1,27 @@
+import { sortBy, uniqBy } from 'es-toolkit';
+import { writeFileSync } from 'node:fs';
+import { compositeIndex } from './compositeIndex';
+import { everyQuery } from './everyQuery';
+
+/** Rising times at the root, whose index would cap the write rate, and large values that no query uses. */
+const UNINDEXED = {
+  schedules: ['dueAt'],
+  outbox: ['dueAt', 'createdAt', 'payload'],
+  jobs: ['ids'],
+  charts: ['cells'],
+  operations: ['result'],
+  transactions: ['legs'],
+};
+
+const needed = everyQuery().flatMap(({ query }) => compositeIndex(query) ?? []);
+const asText = (index: object) => JSON.stringify(index);
+
+const file = {
+  indexes: sortBy(uniqBy(needed, asText), [asText]),
+  fieldOverrides: Object.entries(UNINDEXED).flatMap(
+    ([collectionGroup, fields]) =>
+      fields.map(fieldPath => ({ collectionGroup, fieldPath, indexes: [] })),
+  ),
+};
+
+writeFileSync('firestore.indexes.json', `${JSON.stringify(file, null, 2)}\n`);
