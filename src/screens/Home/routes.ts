@@ -14,4 +14,8 @@ export type HomeParams = {
   ChildDetail: { childId: string };
 };
 
-export const homeRoutes: Routes<HomeParams> = {};
+export const homeRoutes: Routes<HomeParams> = {
+  ParentTabs: { for: ['parent'], load: () => import('./ParentTabs') },
+  ChildHome: { for: ['child'], load: () => import('./ChildHomeScreen') },
+  ChildDetail: { for: ['parent'], load: () => import('./ChildDetailScreen') },
+};

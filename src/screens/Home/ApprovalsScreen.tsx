@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+
+export default function ApprovalsScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('home.tabs.approvals')}>
+      <EmptyState
+        icon="check-all"
+        tone="emerald"
+        title={t('home.approvals.emptyTitle')}
+        hint={t('home.approvals.emptyHint')}
+      />
+    </Screen>
+  );
+}

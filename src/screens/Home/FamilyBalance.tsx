@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { HeroBalance } from '../../components/HeroBalance';
+import { Loaded } from '../../components/Loaded';
+import { MoneyButton } from '../../components/MoneyButton';
+import { useFunds } from '../../hooks/useBalances';
+
+export function FamilyBalance() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const fundButton = (
+    <MoneyButton
+      icon="plus"
+      label={t('home.balance.fund')}
+      onPress={() => navigation.navigate('Fund', {})}
+    />
+  );
+  return (
+    <Loaded live={useFunds()} rows={1}>
+      {({ balanceCents, owedCents }) => (
+        <HeroBalance
+          label={t('home.balance.label')}
+          cents={balanceCents}
+          action={fundButton}
+        >
+          {owedCents > 0 && (
+            <Banner
+              variant="warn"
+              text={t('home.balance.owed', { owedCents })}
+            />
+          )}
+        </HeroBalance>
+      )}
+    </Loaded>
+  );
+}

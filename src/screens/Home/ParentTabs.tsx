@@ -1,0 +1,58 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon, type IconName } from '../../components/Icon';
+import { TabBar } from '../../components/TabBar';
+import { lazyScreen } from '../../navigation/lazyScreen';
+import { ParentHomeScreen } from './ParentHomeScreen';
+import { QuickActionsSheet } from './QuickActionsSheet';
+import type { ParentTabParams } from './routes';
+
+const Tabs = createBottomTabNavigator<ParentTabParams>();
+
+const ApprovalsScreen = lazyScreen(() => import('./ApprovalsScreen'));
+
+const tabIcon =
+  (name: IconName) =>
+  ({ color }: { color: string }) =>
+    <Icon name={name} color={color} />;
+
+function ParentTabBar(props: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <TabBar
+        {...props}
+        action={{ label: t('home.quick.title'), onPress: () => setOpen(true) }}
+      />
+      <QuickActionsSheet visible={open} onClose={() => setOpen(false)} />
+    </>
+  );
+}
+
+const tabBar = (props: BottomTabBarProps) => <ParentTabBar {...props} />;
+
+export default function ParentTabs() {
+  const { t } = useTranslation();
+  return (
+    <Tabs.Navigator tabBar={tabBar} screenOptions={{ headerShown: false }}>
+      <Tabs.Screen
+        name="ParentHome"
+        component={ParentHomeScreen}
+        options={{ title: t('home.tabs.home'), tabBarIcon: tabIcon('home') }}
+      />
+      <Tabs.Screen
+        name="Approvals"
+        component={ApprovalsScreen}
+        options={{
+          title: t('home.tabs.approvals'),
+          tabBarIcon: tabIcon('check-decagram'),
+        }}
+      />
+    </Tabs.Navigator>
+  );
+}
