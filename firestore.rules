@@ -55,6 +55,32 @@ service cloud.firestore {
         allow read: if isParent() || isSelf(childId);
       }
 
+      match /goals/{goalId} {
+        // Six fixed ids for each child are what limits the number of goals.
+        function isOwnGoal() {
+          return request.auth.token.role == 'child'
+            && goalId.matches(request.auth.uid + '_[1-6]')
+            && isMember();
+        }
+
+        function isSound(goal) {
+          return goal.keys().hasOnly(['id', 'childId', 'name', 'icon', 'targetCents', 'rank', 'createdAt'])
+            && goal.id == goalId
+            && goal.childId == request.auth.uid
+            && goal.name is string && goal.name.trim().size() > 0 && goal.name.size() <= 40
+            && goal.icon.matches('[a-z-]{1,40}')
+            && goal.targetCents is int && goal.targetCents >= 100 && goal.targetCents <= 1000000
+            && goal.rank is int && goal.rank >= -1000000 && goal.rank <= 1000000
+            && goal.createdAt is int && goal.createdAt >= 0 && goal.createdAt < 10000000000000;
+        }
+
+        allow create: if isOwnGoal() && isSound(request.resource.data);
+        // Two devices may pick the same free id. The second must not replace the first's goal.
+        allow update: if isOwnGoal() && isSound(request.resource.data)
+          && request.resource.data.createdAt == resource.data.createdAt;
+        allow delete: if isOwnGoal();
+      }
+
       match /preferences/{userId} {
         allow get: if isSelf(userId);
         allow create, update: if isSelf(userId)

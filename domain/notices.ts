@@ -1,22 +1,24 @@
-export type NoticeKind =
-  | 'choreSubmitted'
-  | 'choresApproved'
-  | 'choreRejected'
-  | 'choreDue'
-  | 'requestMade'
-  | 'requestApproved'
-  | 'requestRejected'
-  | 'requestFulfilled'
-  | 'requestFailed'
-  | 'bonusPaid'
-  | 'bonusQueued'
-  | 'bonusTakenBack'
-  | 'paydayReady'
-  | 'paydayHeld'
-  | 'paydayPaid'
-  | 'fundsShort'
-  | 'cardDeclined'
-  | 'parentSignedIn';
+export const NOTICE_KINDS = [
+  'choreSubmitted',
+  'choresApproved',
+  'choreRejected',
+  'choreDue',
+  'requestMade',
+  'requestApproved',
+  'requestRejected',
+  'requestFulfilled',
+  'requestFailed',
+  'bonusPaid',
+  'bonusQueued',
+  'bonusTakenBack',
+  'paydayReady',
+  'paydayHeld',
+  'paydayPaid',
+  'fundsShort',
+  'cardDeclined',
+  'parentSignedIn',
+] as const;
+export type NoticeKind = (typeof NOTICE_KINDS)[number];
 
 /** What a notice is about. The device words it, and knows which screen it opens. */
 export interface Notice {

@@ -6,6 +6,7 @@ import { Screen, ScreenNoticeContext } from '../components/Screen';
 import { FamilyContext } from '../hooks/useFamily';
 import { useRecord } from '../hooks/useLive';
 import { useSession } from '../hooks/useSession';
+import { Notices } from './Notices';
 import { ScreenStack } from './ScreenStack';
 
 const offlineBanner = <OfflineBanner />;
@@ -26,6 +27,7 @@ export function SignedIn() {
       <ScreenNoticeContext value={offlineBanner}>
         <ScreenStack audience={role} />
       </ScreenNoticeContext>
+      <Notices />
     </FamilyContext>
   );
 }

@@ -8,6 +8,7 @@ import { Section } from '../../components/Section';
 import { useChildren, useFamily } from '../../hooks/useFamily';
 import { ChildCard } from './ChildCard';
 import { FamilyBalance } from './FamilyBalance';
+import { NoticesOffBanner } from './NoticesOffBanner';
 import { useGreeting } from './useGreeting';
 
 export function ParentHomeScreen() {
@@ -35,6 +36,7 @@ export function ParentHomeScreen() {
         />
       }
     >
+      <NoticesOffBanner />
       <FamilyBalance />
       <Loaded live={children} rows={2}>
         {all => (

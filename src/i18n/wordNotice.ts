@@ -1,0 +1,7 @@
+import { i18n } from '.';
+import type { Notice } from '../../domain/notices';
+
+export const wordNotice = ({ kind, ...facts }: Notice) => ({
+  title: i18n.t(`notices.kinds.${kind}.title`, facts),
+  body: i18n.t(`notices.kinds.${kind}.body`, facts),
+});

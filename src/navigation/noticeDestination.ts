@@ -1,0 +1,58 @@
+import type { Notice } from '../../domain/notices';
+import type { Session } from '../../domain/session';
+import type { RootParams } from './types';
+
+type Destination = {
+  [Name in keyof RootParams]: undefined extends RootParams[Name]
+    ? [Name, RootParams[Name]?]
+    : [Name, RootParams[Name]];
+}[keyof RootParams];
+
+function forParent({
+  kind,
+  childId,
+  subjectId,
+  amountCents,
+}: Notice): Destination {
+  switch (kind) {
+    case 'choreSubmitted':
+    case 'requestMade':
+      return ['ParentTabs', { screen: 'Approvals' }];
+    case 'paydayReady':
+    case 'paydayHeld':
+      return ['PaydayPreview', { paydayId: subjectId }];
+    case 'fundsShort':
+      return ['Fund', { amountCents }];
+    case 'parentSignedIn':
+      return ['Devices'];
+    default:
+      return childId
+        ? [kind === 'cardDeclined' ? 'SpendCard' : 'ChildDetail', { childId }]
+        : ['ParentTabs', { screen: 'ParentHome' }];
+  }
+}
+
+function forChild({ kind, subjectId }: Notice, childId: string): Destination {
+  switch (kind) {
+    case 'choresApproved':
+    case 'choreRejected':
+      return ['MyWeek'];
+    case 'requestApproved':
+    case 'requestRejected':
+    case 'requestFulfilled':
+    case 'requestFailed':
+      return ['MyRequests'];
+    case 'paydayPaid':
+      return subjectId
+        ? ['PaySlip', { childId, paydayId: subjectId }]
+        : ['PaySlips', { childId }];
+    case 'cardDeclined':
+      return ['SpendCard', { childId }];
+    default:
+      return ['ChildHome'];
+  }
+}
+
+/** The screen that a tap on a notice opens, with its params. */
+export const noticeDestination = (notice: Notice, { role, userId }: Session) =>
+  role === 'parent' ? forParent(notice) : forChild(notice, userId);

@@ -1,0 +1,28 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { useAppDispatch } from '../../hooks/useStore';
+import { openNoticeSettings } from '../../store/notices';
+import { useNoticePermission } from './useNoticePermission';
+
+export function NoticesOffBanner() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { denied } = useNoticePermission();
+  const [dismissed, setDismissed] = useState(false);
+  if (!denied || dismissed) {
+    return null;
+  }
+  return (
+    <Banner
+      icon="bell-off-outline"
+      title={t('notices.off.title')}
+      text={t('notices.off.text')}
+      action={{
+        label: t('notices.off.turnOn'),
+        onPress: () => dispatch(openNoticeSettings()),
+      }}
+      onDismiss={() => setDismissed(true)}
+    />
+  );
+}
