@@ -10,7 +10,7 @@ import type { Thunk } from './types';
 const REGISTRATION_KEY = 'pushRegistration';
 
 /** The app says everything that a notice does, so a failure here is reported and breaks nothing. */
-async function harmlessly<T>(platform: Platform, act: () => T) {
+async function harmlessly<T>(platform: Platform, act: () => T | Promise<T>) {
   try {
     return await act();
   } catch (error) {
