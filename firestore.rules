@@ -27,6 +27,8 @@ service cloud.firestore {
             'devices',
             'funds',
             'parents',
+            'payments',
+            'topUps',
             'paydays'
           ];
         }

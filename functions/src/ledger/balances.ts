@@ -26,6 +26,15 @@ export const areaBalance = async (
   kind: AreaKind,
 ) => (await reader.get(Areas, areaId(childId, kind)))?.balanceCents ?? ZERO;
 
+export async function areaBalances(reader: Reader, childId: string) {
+  const [save, share, spend] = await Promise.all([
+    areaBalance(reader, childId, 'save'),
+    areaBalance(reader, childId, 'share'),
+    areaBalance(reader, childId, 'spend'),
+  ]);
+  return { save, share, spend };
+}
+
 export const familyFunds = async (reader: Reader) =>
   (await reader.get(Funds, FUNDS_ID)) ?? NO_FUNDS;
 
