@@ -1,3 +1,53 @@
-import { defineCalls } from './define';
+import * as z from 'zod';
+import { dayField, noteField, operationIdField } from '../fields';
+import type { Payday } from '../records/payday';
+import { CHILD, defineCalls, PARENTS, returns } from './define';
 
-export const paydayCalls = defineCalls({});
+export const MAX_DECLINE_REASON = 140;
+export const MAX_REBUILDS_A_DAY = 20;
+
+export const declineReasonField = noteField(MAX_DECLINE_REASON);
+
+/** A decision names the build that it was made on. */
+const asSeen = { paydayId: dayField, revision: z.int().positive() };
+
+const STALE = ['paydayRebuilt', 'paydayCancelled'] as const;
+
+export const paydayCalls = defineCalls({
+  approvePayday: {
+    roles: PARENTS,
+    input: z.strictObject({ operationId: operationIdField, ...asSeen }),
+    result: returns<Pick<Payday, 'status' | 'heldReason'>>(),
+    refusals: STALE,
+  },
+  declinePayday: {
+    roles: PARENTS,
+    input: z.strictObject({
+      ...asSeen,
+      reason: declineReasonField.default(''),
+    }),
+    result: returns(),
+    refusals: [...STALE, 'paydayPaid'],
+  },
+  cancelPayday: {
+    roles: PARENTS,
+    input: z.strictObject(asSeen),
+    result: returns(),
+    refusals: [...STALE, 'paydayPaid'],
+  },
+  rebuildPayday: {
+    roles: PARENTS,
+    input: z.strictObject({
+      operationId: operationIdField,
+      paydayId: dayField,
+    }),
+    result: returns(),
+    refusals: ['paydayNotCancelled', 'nothingToPay', 'tooManyRebuilds'],
+  },
+  openPaySlip: {
+    roles: CHILD,
+    input: z.strictObject({ paydayId: dayField }),
+    result: returns(),
+    refusals: [],
+  },
+});

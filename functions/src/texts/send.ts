@@ -1,5 +1,6 @@
 import { familyParents } from '../../../domain/queries/family';
 import { Parents, type Parent } from '../../../domain/records/family';
+import { splitText } from '../../../domain/texts/format';
 import { Reader } from '../core/reader';
 import { transact, type Work } from '../core/work';
 import { enqueue, type Task } from '../outbox/task';
@@ -47,8 +48,11 @@ export function textNumber(work: Work, phone: string, body: string) {
   }
 }
 
-export const textParent = (work: Work, parent: Parent, body: string) =>
-  enqueue(work, sendToParent, { parentId: parent.id, body });
+export function textParent(work: Work, parent: Parent, text: string) {
+  for (const body of splitText(text)) {
+    enqueue(work, sendToParent, { parentId: parent.id, body });
+  }
+}
 
 /** The parents who want texts and can get them. */
 export async function reachableParents(reader: Reader) {

@@ -1,0 +1,28 @@
+import { deburr } from 'es-toolkit';
+import { plainPunctuation } from './format';
+import { bareReply } from './parseReply';
+
+/** "Ben" can stand for Benjamin, but "B" stands for nobody. */
+const MIN_SHORT_FORM = 3;
+
+const lower = (name: string) => plainPunctuation(bareReply(name)).toLowerCase();
+const folded = (name: string) => deburr(lower(name));
+
+/** From the most exact way of typing a name to the least. */
+const LIKENESSES: ((name: string, typed: string) => boolean)[] = [
+  (name, typed) => lower(name) === lower(typed),
+  (name, typed) => folded(name) === folded(typed),
+  (name, typed) =>
+    typed.length >= MIN_SHORT_FORM && folded(name).startsWith(folded(typed)),
+  (name, typed) => folded(name).split(' ')[0] === folded(typed),
+  (_, typed) => typed === '',
+];
+
+/** The children whom a typed name could mean. It is clear only if there is exactly one. */
+export const childrenNamed = <T extends { displayName: string }>(
+  typed: string,
+  children: T[],
+): T[] =>
+  LIKENESSES.map(isLike =>
+    children.filter(child => isLike(child.displayName, typed)),
+  ).find(matches => matches.length > 0) ?? [];
