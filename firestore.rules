@@ -37,6 +37,7 @@ service cloud.firestore {
           return collection in [
             'areas',
             'bonuses',
+            'cardPurchases',
             'cards',
             'charts',
             'choreInstances',
