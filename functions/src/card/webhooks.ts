@@ -36,7 +36,7 @@ const fromIssuer =
     }
     const message = read(issuer, request);
     if (!message) {
-      return { status: 401 };
+      return { status: 403 };
     }
     if (!soundMessage.safeParse(message).success) {
       world.report('cardMessageUnsound', { purchaseId: message.purchaseId });
