@@ -23,6 +23,7 @@ service cloud.firestore {
       match /{collection}/{id} {
         function isForParents() {
           return collection in [
+            'awaySpells',
             'chores',
             'devices',
             'funds',

@@ -27,6 +27,24 @@ const asExpected = <T extends Stored>(stored: T, expectations: Expectation[]) =>
     stored,
   );
 
+/** A collection's rows, with the changes that calls under way are expected to make. */
+export function useExpected<T extends Stored>(
+  collection: Collection<T> | undefined,
+  rows: T[] | undefined,
+): Shown<T>[] | undefined {
+  const expectations = useAppSelector(
+    state =>
+      state.live.expectations.filter(
+        one => one.collection === collection?.name,
+      ),
+    shallowEqual,
+  );
+  return useMemo(
+    () => rows?.map(row => asExpected(row, expectations)),
+    [rows, expectations],
+  );
+}
+
 /** Rows that follow the server while the component is mounted, starting from the offline cache. */
 export function useLive<T extends Stored>(
   source: Source<T> | null,
@@ -45,17 +63,7 @@ export function useLive<T extends Stored>(
     state => state.live.entries[key] as T[] | undefined,
   );
   const failed = useAppSelector(state => key in state.live.failed);
-  const expectations = useAppSelector(
-    state =>
-      state.live.expectations.filter(
-        ({ collection }) => collection === source?.collection.name,
-      ),
-    shallowEqual,
-  );
-  const data = useMemo(
-    () => rows?.map(row => asExpected(row, expectations)),
-    [rows, expectations],
-  );
+  const data = useExpected(source?.collection, rows);
   return { data, failed, retry };
 }
 

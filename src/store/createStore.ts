@@ -7,6 +7,7 @@ import { recoverConnection, saveChanges } from './effects';
 import { stillCurrent } from './live';
 import { rootReducer } from './rootReducer';
 import { restore } from './signIn';
+import { replayTicks } from './tickQueue';
 import type { Dispatch, RootState, Services, Thunk } from './types';
 
 export function createStore(
@@ -29,6 +30,7 @@ export function createStore(
   });
   saveChanges(effects.startListening);
   recoverConnection(effects.startListening);
+  replayTicks(effects.startListening);
 
   return configureStore({
     reducer: rootReducer,

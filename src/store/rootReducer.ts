@@ -4,6 +4,7 @@ import { deviceSlice } from './device';
 import { liveSlice } from './live';
 import { operationsSlice } from './operations';
 import { sessionSlice, signedIn, signedOut } from './session';
+import { ticksSlice } from './ticks';
 
 const combined = combineSlices(
   sessionSlice,
@@ -11,6 +12,7 @@ const combined = combineSlices(
   connectionSlice,
   liveSlice,
   operationsSlice,
+  ticksSlice,
 );
 
 type State = ReturnType<typeof combined>;

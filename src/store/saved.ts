@@ -3,11 +3,13 @@ import { FORMAT_VERSION } from '../../domain/collections';
 import type { Platform } from '../services/platform';
 import { liveSchema } from './live';
 import { operationsSchema } from './operations';
+import { ticksSchema } from './ticks';
 
 /** The slices that the device keeps for each person. */
 export const PERSONAL_SLICES = {
   live: liveSchema,
   operations: operationsSchema,
+  ticks: ticksSchema,
 };
 export type PersonalSlice = keyof typeof PERSONAL_SLICES;
 

@@ -1,24 +1,32 @@
-import { weekEndingOf } from '../../../domain/days';
+import { weekEndingOf, type Day } from '../../../domain/days';
 import {
   chartId,
   Charts,
   Instances,
+  type Chart,
   type ChoreInstance,
 } from '../../../domain/records/chores';
 import type { Work } from '../core/work';
 
-function setCell(
+export function mergeChart(
+  work: Work,
+  childId: string,
+  day: Day,
+  parts: Pick<Chart, 'cells' | 'away' | 'streakBefore'>,
+) {
+  work.merge(Charts, {
+    id: chartId(childId, day),
+    childId,
+    weekEnding: weekEndingOf(day),
+    ...parts,
+  });
+}
+
+const setCell = (
   work: Work,
   { id, childId, dueDate }: ChoreInstance,
   cell: ChoreInstance | null,
-) {
-  work.merge(Charts, {
-    id: chartId(childId, dueDate),
-    childId,
-    weekEnding: weekEndingOf(dueDate),
-    cells: { [id]: cell },
-  });
-}
+) => mergeChart(work, childId, dueDate, { cells: { [id]: cell } });
 
 /** Every write of an instance goes through here, which keeps its week's chart the same. */
 export function saveInstance(work: Work, instance: ChoreInstance) {

@@ -1,0 +1,27 @@
+import { useEffect, useState } from 'react';
+
+const HOLD_MS = 1500;
+
+/**
+ * Keeps a list still for a moment after each decision, so that a second tap cannot land on a row
+ * that has slid into the place of the first. `hold` takes the decided rows as they should show.
+ */
+export function useHeldRows<Row extends { id: string }>(
+  current: readonly Row[],
+) {
+  const [frozen, setFrozen] = useState<readonly Row[]>();
+  useEffect(() => {
+    if (frozen) {
+      const timer = setTimeout(() => setFrozen(undefined), HOLD_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [frozen]);
+
+  const updated = (list: readonly Row[], newer: readonly Row[]) =>
+    list.map(row => newer.find(({ id }) => id === row.id) ?? row);
+  const rows = frozen ? updated(frozen, current) : current;
+  return {
+    rows,
+    hold: (...decided: Row[]) => setFrozen(updated(rows, decided)),
+  };
+}
