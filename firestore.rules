@@ -30,7 +30,8 @@ service cloud.firestore {
             'parents',
             'payments',
             'topUps',
-            'paydays'
+            'paydays',
+            'smsPrompts'
           ];
         }
 

@@ -5,10 +5,10 @@ import { Areas } from '../records/ledger';
 import { Bonuses } from '../records/money';
 import { PaydayLines, Paydays } from '../records/payday';
 import { MAX_CHILDREN } from './family';
+import { MAX_QUEUED_BONUSES } from './money';
 
 /** What does not fit in one payday joins the next. */
 export const MAX_PAYDAY_CHORES = 3000;
-export const MAX_PAYDAY_BONUSES = 200;
 
 /** Past this many, the oldest come into view as newer ones are settled. */
 export const MAX_OPEN_PAYDAYS = 52;
@@ -85,7 +85,7 @@ export const bonusesOfPayday = (paydayId: string | null) =>
       ['status', '==', 'queued'],
       ['paydayId', '==', paydayId],
     ],
-    limit: MAX_PAYDAY_BONUSES,
+    limit: MAX_CHILDREN * MAX_QUEUED_BONUSES,
   });
 
 export const saveAreas = () =>
