@@ -44,6 +44,7 @@ service cloud.firestore {
             'charts',
             'choreInstances',
             'giftCards',
+            'givingTotals',
             'goals',
             'holdings',
             'paydayLines',

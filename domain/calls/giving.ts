@@ -1,3 +1,17 @@
-import { defineCalls } from './define';
+import * as z from 'zod';
+import type { Charity } from '../catalogs';
+import { defineCalls, MEMBERS, returns } from './define';
+import { askingCall, itemField, requestAmountField } from './requests';
 
-export const givingCalls = defineCalls({});
+export const givingCalls = defineCalls({
+  listCharities: {
+    roles: MEMBERS,
+    input: z.strictObject({}),
+    result: returns<Charity[]>(),
+    refusals: ['providerDown'],
+  },
+  requestDonation: askingCall(
+    { charityId: itemField, amountCents: requestAmountField },
+    [],
+  ),
+});

@@ -1,6 +1,11 @@
 import * as z from 'zod';
-import { familyCollection, type RecordOf } from '../collections';
-import { centsField, instantField } from '../fields';
+import {
+  familyCollection,
+  rootCollection,
+  type RecordOf,
+} from '../collections';
+import { areaField, centsField, instantField } from '../fields';
+import { actorField } from './family';
 
 export const Requests = familyCollection('requests', 'child', {
   childId: z.string(),
@@ -11,7 +16,19 @@ export const Requests = familyCollection('requests', 'child', {
     'donation',
     'save_withdraw',
   ]),
+  payload: z.object({
+    /** A brand's or a charity's id, or a ticker. */
+    item: z.string(),
+    name: z.string(),
+    sellAll: z.boolean(),
+  }),
+  /** Null for a sale. */
+  fromArea: areaField.nullable(),
+  /** Null when the money leaves the family. */
+  toArea: areaField.nullable(),
+  /** For "Sell all", what the shares were worth at the time of asking. */
   amountCents: centsField,
+  /** `approved` lasts until the provider's order has ended. */
   status: z.enum([
     'pending',
     'approved',
@@ -20,6 +37,21 @@ export const Requests = familyCollection('requests', 'child', {
     'failed',
     'withdrawn',
   ]),
+  /** The parent who answered, or the child who withdrew it. */
+  decidedBy: actorField.nullable(),
+  decidedAt: instantField.nullable(),
+  reason: z.string(),
+  /** While an order waits for the market: when it opens. */
+  waitsUntil: instantField.nullable(),
+  /** What a fulfilled request came to. An order can fill in part. */
+  filledCents: centsField.nullable(),
   createdAt: instantField,
 });
 export type Request = RecordOf<typeof Requests>;
+export type RequestKind = Request['kind'];
+
+/** Providers' catalogs and quotes. They hold nothing of any family's, so all families share them. */
+export const ProviderAnswers = rootCollection('providerAnswers', 'server', {
+  json: z.string(),
+  purgeAt: instantField,
+});

@@ -1,4 +1,21 @@
 import type { investCalls } from '../../../domain/calls/invest';
 import type { Feature } from '../core/feature';
+import { ask } from '../requests/open';
+import { draftPurchase, draftSale } from './drafts';
+import { brokerEvents } from './events';
+import { chartStock, quoteStocks, searchStocks } from './market';
 
-export const invest: Feature<typeof investCalls> = { calls: {} };
+export const invest: Feature<typeof investCalls> = {
+  calls: {
+    searchStocks: { run: ({ world }, { text }) => searchStocks(world, text) },
+    quoteStocks: {
+      run: ({ world }, { symbols }) => quoteStocks(world, symbols),
+    },
+    chartStock: { run: ({ world }, input) => chartStock(world, input) },
+    requestStock: {
+      run: (scope, input) => ask(scope, draftPurchase(scope, input)),
+    },
+    sellStock: { run: (scope, input) => ask(scope, draftSale(scope, input)) },
+  },
+  webhooks: { brokerEvents },
+};

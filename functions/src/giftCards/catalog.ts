@@ -1,0 +1,38 @@
+import type { CheckedInput } from '../../../domain/calls';
+import { sellsAmount } from '../../../domain/catalogs';
+import { HOUR } from '../../../domain/days';
+import { needGateway, refuse } from '../core/refuse';
+import type { World } from '../core/world';
+import type { Draft } from '../requests/open';
+import { sharedList } from '../requests/providerAnswers';
+
+const BRANDS = { name: 'brands', freshMs: 6 * HOUR };
+
+export async function listBrands(world: World) {
+  const gateway = needGateway(world, 'giftCards');
+  return sharedList(world, BRANDS, () => gateway.brands());
+}
+
+export async function draftGiftCard(
+  world: World,
+  {
+    operationId,
+    childId,
+    brandId,
+    amountCents,
+  }: CheckedInput<'requestGiftCard'>,
+): Promise<Draft> {
+  const brands = await listBrands(world);
+  const brand = brands.find(({ id }) => id === brandId) ?? refuse('notFound');
+  if (!sellsAmount(brand, amountCents)) {
+    refuse('amountNotSold', { name: brand.name, amountCents }, 'amountCents');
+  }
+  return {
+    id: operationId,
+    childId,
+    kind: 'giftcard',
+    payload: { item: brand.id, name: brand.name },
+    fromArea: 'spend',
+    amountCents,
+  };
+}
