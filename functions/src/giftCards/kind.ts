@@ -4,6 +4,7 @@ import { storeCode } from './codes';
 
 export const giftCardKind: Kind = {
   transactionType: 'giftcard',
+  title: name => `${name} gift card`,
   wording: (amount, { payload }) => `for a ${amount} ${payload.name} gift card`,
   provider: through('giftCards', {
     order: ({ payload, amountCents }) => ({

@@ -4,6 +4,7 @@ import { through, type Kind } from '../requests/kind';
 
 export const donationKind: Kind = {
   transactionType: 'donation',
+  title: name => `Giving to ${name}`,
   wording: (amount, { payload }) => `to give ${amount} to ${payload.name}`,
   provider: through('giving', {
     order: ({ payload, amountCents }) => ({

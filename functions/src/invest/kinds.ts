@@ -28,6 +28,7 @@ const orderTo =
 
 export const stockBuyKind: Kind = {
   transactionType: 'stock_buy',
+  title: name => `Buying ${name} stock`,
   wording(amount, request) {
     const { symbol, area } = placeOf(request);
     return `to buy ${amount} of ${symbol} stock from ${capitalize(area)}`;
@@ -58,6 +59,7 @@ export const stockBuyKind: Kind = {
 
 export const stockSellKind: Kind = {
   transactionType: 'stock_sell',
+  title: name => `Selling ${name} stock`,
   wording: (amount, { payload }) =>
     payload.sellAll
       ? `to sell all their ${payload.item} stock, about ${amount}`

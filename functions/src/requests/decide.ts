@@ -5,6 +5,7 @@ import type { Work } from '../core/work';
 import { post } from '../ledger/post';
 import { notifyChild } from '../notices/notify';
 import { enqueue } from '../outbox/task';
+import { closeRequestPrompts } from '../texts/requestPrompts';
 import { checkRequest, KINDS, requestNotice } from './kinds';
 import { placeOrder } from './order';
 
@@ -34,6 +35,7 @@ async function close(
   request: Request,
   outcome: Partial<Request> & Pick<Request, 'status' | 'decidedBy'>,
 ) {
+  await closeRequestPrompts(work, request.id);
   return work.put(Requests, { ...request, ...outcome, decidedAt: work.now });
 }
 

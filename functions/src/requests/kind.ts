@@ -36,6 +36,8 @@ export const through = <Name extends ProviderName>(
 /** All that sets one kind of request apart. The rest of the pipeline is shared. */
 export interface Kind {
   transactionType: Transaction['type'];
+  /** Names it in a notice. */
+  title(name: string): string;
   /** Follows "asks" in a text message. `amount` is already formatted. */
   wording(amount: string, request: Request): string;
   /** Refuses what cannot go ahead, when it is asked for and again when it is approved. */

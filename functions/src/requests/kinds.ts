@@ -17,6 +17,7 @@ export const KINDS: Record<RequestKind, Kind> = {
   donation: donationKind,
   save_withdraw: {
     transactionType: 'transfer',
+    title: () => 'Moving money out of Save',
     wording: (amount, { toArea }) =>
       `to move ${amount} from Save to ${capitalize(toArea ?? '')}`,
   },
@@ -33,7 +34,7 @@ export const requestNotice = (kind: NoticeKind, request: Request): Notice => ({
   kind,
   childId: request.childId,
   subjectId: request.id,
-  title: request.payload.name,
+  title: KINDS[request.kind].title(request.payload.name),
   amountCents: request.filledCents ?? request.amountCents,
 });
 

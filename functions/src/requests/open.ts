@@ -1,5 +1,8 @@
 import { noop } from 'es-toolkit';
-import { MAX_REQUESTS_A_DAY } from '../../../domain/calls/requests';
+import {
+  MAX_REQUESTS_A_DAY,
+  TEXT_FROM_CENTS,
+} from '../../../domain/calls/requests';
 import { DAY } from '../../../domain/days';
 import {
   MAX_OPEN_REQUESTS,
@@ -12,8 +15,10 @@ import { countUse } from '../core/rateLimit';
 import { refuse } from '../core/refuse';
 import type { Work } from '../core/work';
 import { notifyParents } from '../notices/notify';
+import { askAboutRequest } from '../texts/requestPrompts';
+import { reachableParents } from '../texts/send';
 import { decideRequest } from './decide';
-import { checkRequest, requestNotice } from './kinds';
+import { checkRequest, describeRequest, requestNotice } from './kinds';
 
 export type Draft = Pick<Request, 'id' | 'childId' | 'kind' | 'amountCents'> &
   Partial<Pick<Request, 'fromArea' | 'toArea'>> & {
@@ -38,6 +43,17 @@ const addRequest = (work: Work, draft: Draft) =>
     createdAt: work.now,
   });
 
+async function askParents(work: Work, request: Request, name: string) {
+  if (
+    request.amountCents >= TEXT_FROM_CENTS &&
+    (await reachableParents(work)).length > 0
+  ) {
+    await askAboutRequest(work, request, describeRequest(request, name));
+  } else {
+    notifyParents(work, { ...requestNotice('requestMade', request), name });
+  }
+}
+
 /** A child asks. No money moves, and none is set aside, until a parent approves. */
 export async function openRequest(work: Work, draft: Draft): Promise<Request> {
   const request = addRequest(work, draft);
@@ -53,8 +69,7 @@ export async function openRequest(work: Work, draft: Draft): Promise<Request> {
   if (tooOften) {
     refuse('askedTooOften', { max: MAX_REQUESTS_A_DAY });
   }
-  const name = child.displayName;
-  notifyParents(work, { ...requestNotice('requestMade', request), name });
+  await askParents(work, request, child.displayName);
   return request;
 }
 
