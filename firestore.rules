@@ -27,6 +27,7 @@ service cloud.firestore {
             'chores',
             'devices',
             'funds',
+            'invites',
             'parents',
             'payments',
             'topUps',

@@ -15,6 +15,7 @@ export function createDevWorld(app: App, outside: Omit<Outside, 'db'>) {
     now: outside.now,
     secrets: { hashKey: 'dev-hash-key', giftCodeKey: 'dev-gift-code-key' },
     gateways: { ...standIns.gateways },
+    phoneCountries: ['US'],
     report: (event, details) => console.error(event, JSON.stringify(details)),
   };
   return { world, standIns };

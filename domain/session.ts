@@ -22,3 +22,11 @@ export interface SignIn {
   token: string;
   session: Session;
 }
+
+/** What a paired device keeps. Without it, no PIN is checked. */
+export const pairingSchema = z.strictObject({
+  familyCode: idField,
+  deviceId: idField,
+  secret: idField,
+});
+export type Pairing = z.infer<typeof pairingSchema>;

@@ -1,7 +1,11 @@
 import { select } from '../query';
 import { Devices } from '../records/devices';
+import { MAX_PARENTS } from './family';
 
-export const MAX_DEVICES = 30;
+export const MAX_DEVICES_PER_PARENT = 5;
+export const MAX_PAIRED_DEVICES = 20;
+export const MAX_DEVICES =
+  MAX_PARENTS * MAX_DEVICES_PER_PARENT + MAX_PAIRED_DEVICES;
 
 export const familyDevices = () => select(Devices, { limit: MAX_DEVICES });
 

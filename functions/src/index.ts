@@ -2,13 +2,14 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
-import { defineSecret } from 'firebase-functions/params';
+import { defineList, defineSecret } from 'firebase-functions/params';
 import { once } from 'es-toolkit';
 import { createBackend } from './backend';
 import type { World } from './core/world';
 
 const hashKey = defineSecret('HASH_KEY');
 const giftCodeKey = defineSecret('GIFT_CODE_KEY');
+const phoneCountries = defineList('PHONE_COUNTRIES', { default: ['US'] });
 
 const app = initializeApp();
 
@@ -20,6 +21,7 @@ const world = once(
     secrets: { hashKey: hashKey.value(), giftCodeKey: giftCodeKey.value() },
     // The operator's vendor adapters go here: see docs/gateways.md.
     gateways: {},
+    phoneCountries: phoneCountries.value(),
     report: (event, details) => logError(event, { event, ...details }),
   }),
 );

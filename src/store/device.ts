@@ -1,16 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as z from 'zod';
+import { pairingSchema } from '../../domain/session';
 
 /** What the device remembers, whoever is signed in. */
 export const deviceSchema = z.object({
   appearance: z.enum(['system', 'light', 'dark']),
-  pairing: z
-    .object({
-      familyCode: z.string(),
-      deviceId: z.string(),
-      secret: z.string(),
-    })
-    .nullable(),
+  pairing: pairingSchema.nullable(),
 });
 type DeviceState = z.infer<typeof deviceSchema>;
 

@@ -15,6 +15,8 @@ export interface World {
   now(): number;
   secrets: Secrets;
   gateways: Partial<Gateways>;
+  /** The countries, such as "US", whose numbers may be sent a code or an invite. */
+  phoneCountries: readonly string[];
   /** Tells the operator of a fault. Details are ids and amounts, never personal data. */
   report(event: string, details: Record<string, unknown>): void;
 }
