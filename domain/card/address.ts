@@ -1,4 +1,3 @@
-import * as z from 'zod';
 import { noteField, textField } from '../fields';
 import { cause } from '../refusal';
 import STATES from './states.json';

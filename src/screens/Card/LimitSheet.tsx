@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+import { dailyLimitField } from '../../../domain/calls/card';
+import { typedAmount } from '../../../domain/fields';
+import { plainAmount } from '../../../domain/money';
+import type { SpendCard } from '../../../domain/records/card';
+import { Button } from '../../components/Button';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { Sheet } from '../../components/Sheet';
+import { useCall } from '../../hooks/useCall';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { DailyLimitField } from './DailyLimitField';
+import { useOfflineReason } from './useOfflineReason';
+
+const schema = z.object({ dailyLimitCents: typedAmount(dailyLimitField) });
+
+interface Props {
+  card: SpendCard;
+  onClose(): void;
+}
+
+export function LimitSheet({ card, onClose }: Props) {
+  const { t } = useTranslation();
+  const setLimit = useCall('setCardLimit');
+  const form = useSchemaForm(schema, {
+    dailyLimitCents: plainAmount(card.dailyLimitCents),
+  });
+  const save = (
+    <Button
+      label={t('card.limit.save')}
+      busy={setLimit.busy}
+      disabledReason={useOfflineReason()}
+      onPress={form.submit(
+        limit => setLimit.run({ cardId: card.id, ...limit }),
+        onClose,
+      )}
+    />
+  );
+  return (
+    <Sheet
+      visible
+      title={t('card.limit.title')}
+      onClose={onClose}
+      footer={save}
+    >
+      <DailyLimitField control={form.control} name="dailyLimitCents" />
+      <ErrorBanner text={form.error} />
+    </Sheet>
+  );
+}

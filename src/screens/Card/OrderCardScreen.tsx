@@ -1,0 +1,92 @@
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+import { dailyLimitField, mailingFields } from '../../../domain/calls/card';
+import { typedAmount } from '../../../domain/fields';
+import { plainAmount } from '../../../domain/money';
+import { Banner } from '../../components/Banner';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { DiscardGuard } from '../../components/form/DiscardGuard';
+import { TextField } from '../../components/form/TextField';
+import { MoneyButton } from '../../components/MoneyButton';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { useMoneyCall } from '../../hooks/useCall';
+import { useChild } from '../../hooks/useFamily';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import type { ScreenProps } from '../../navigation/types';
+import { DailyLimitField } from './DailyLimitField';
+
+const USUAL_LIMIT_CENTS = 2000;
+
+const schema = z.object({
+  dailyLimitCents: typedAmount(dailyLimitField),
+  ...mailingFields,
+});
+
+const MAILING = [
+  { name: 'holderName', icon: 'account', autoComplete: 'name' },
+  { name: 'street', icon: 'home', autoComplete: 'address-line1' },
+  { name: 'unit', icon: 'door', autoComplete: 'address-line2' },
+  { name: 'city', icon: 'city', autoComplete: 'postal-address-locality' },
+  { name: 'state', icon: 'map', autoComplete: 'postal-address-region' },
+  {
+    name: 'zip',
+    icon: 'mailbox',
+    autoComplete: 'postal-code',
+    inputMode: 'numeric',
+  },
+] as const;
+
+export default function OrderCardScreen({
+  route,
+  navigation,
+}: ScreenProps<'OrderCard'>) {
+  const { t } = useTranslation();
+  const { childId, replaces } = route.params;
+  const name = useChild(childId).data?.displayName ?? '';
+  const job = replaces ? 'replace' : 'order';
+  const order = useMoneyCall('orderCard');
+  const { control, submit, error } = useSchemaForm(schema, {
+    ...Object.fromEntries(MAILING.map(field => [field.name, ''])),
+    dailyLimitCents: plainAmount(
+      replaces?.dailyLimitCents ?? USUAL_LIMIT_CENTS,
+    ),
+  });
+  const send = (values: z.output<typeof schema>) =>
+    order.run(
+      { ...values, childId, replacesId: replaces?.id ?? null },
+      { summary: t('card.order.summary', { name }) },
+    );
+  const footer = (
+    <>
+      <ErrorBanner text={error} />
+      <MoneyButton
+        label={t(`card.${job}.confirm`)}
+        busy={order.busy}
+        checking={order.checking}
+        onPress={submit(send, () => navigation.goBack())}
+      />
+    </>
+  );
+  return (
+    <Screen title={t(`card.${job}.title`)} footer={footer}>
+      <Banner
+        variant={replaces ? 'warn' : 'info'}
+        text={t(`card.${job}.text`, { name })}
+      />
+      <DailyLimitField control={control} name="dailyLimitCents" />
+      <Section title={t('card.mailing.title')} hint={t('card.mailing.hint')}>
+        {MAILING.map(field => (
+          <TextField
+            key={field.name}
+            {...field}
+            control={control}
+            label={t(`card.mailing.${field.name}`)}
+            autoCapitalize="words"
+          />
+        ))}
+      </Section>
+      <DiscardGuard control={control} />
+    </Screen>
+  );
+}
