@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { seriousFindings } from './axe';
 
 /** Resolves once fonts are in and nothing on the page has changed for a few frames. */
 const comeToRest = (page: Page) =>
@@ -31,11 +32,14 @@ export async function inBothThemes(
   }
 }
 
-/** With SCREENSHOTS=1, writes `out/screens/<name>.light.png` and `<name>.dark.png`. */
+/** With SCREENSHOTS=1, writes `out/screens/<name>.<theme>.png`, and prints what axe finds. */
 export async function snap(page: Page, name: string) {
   if (process.env.SCREENSHOTS) {
-    await inBothThemes(page, theme =>
-      page.screenshot({ path: `out/screens/${name}.${theme}.png` }),
-    );
+    await inBothThemes(page, async theme => {
+      await page.screenshot({ path: `out/screens/${name}.${theme}.png` });
+      for (const finding of await seriousFindings(page)) {
+        console.warn(`axe, ${name}.${theme}: ${finding}`);
+      }
+    });
   }
 }
