@@ -3,6 +3,7 @@ import App from '../../App';
 import { name } from '../../app.json';
 import { takeParam } from './page';
 import { browserPlatform } from './platform';
+import './screens';
 
 const token = takeParam('token');
 const connect = async () =>

@@ -81,6 +81,7 @@ export const test = base.extend<Fixtures, { sharedDriver: RemoteDriver }>({
         ...(token && { token }),
       });
       await page.goto(`/?${query}`);
+      await page.evaluate(() => window.fetchScreens());
       return page;
     });
 
