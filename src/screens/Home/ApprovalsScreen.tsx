@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { RequestApprovals } from '../Requests/RequestApprovals';
 
 export default function ApprovalsScreen() {
   const { t } = useTranslation();
   return (
     <Screen title={t('home.tabs.approvals')}>
+      <RequestApprovals />
       <EmptyState
         icon="check-all"
         tone="emerald"
