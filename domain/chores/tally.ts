@@ -1,10 +1,27 @@
-import { weekEndingOf, type Day } from '../days';
+import { daysOfWeek, weekEndingOf, type Day } from '../days';
 import { sumCents } from '../money';
-import type { ChoreInstance } from '../records/chores';
+import type { Chore, ChoreInstance } from '../records/chores';
 import { isDone, paydayOf } from './states';
 
 export const valueOf = (instances: readonly ChoreInstance[]) =>
   sumCents(instances.map(({ valueCents }) => valueCents));
+
+/** What repeating chores pay in a week to a child who does every one of them. */
+export const mostInWeek = (chores: readonly Chore[]) =>
+  sumCents(
+    chores.map(({ valueCents, days, sharing, childIds }) => {
+      const takers = sharing === 'rotate' ? childIds.length : 1;
+      return valueCents * Math.ceil(days.length / takers);
+    }),
+  );
+
+export function dueInWeek<T extends ChoreInstance>(
+  instances: readonly T[],
+  friday: Day,
+) {
+  const days = daysOfWeek(friday);
+  return instances.filter(one => !one.offered && days.includes(one.dueDate));
+}
 
 /** The Saturday-to-Friday week of `day`. */
 export function weekTally(
@@ -13,9 +30,7 @@ export function weekTally(
   nextBuild: Day,
 ) {
   const friday = weekEndingOf(day);
-  const due = instances.filter(
-    ({ dueDate, offered }) => !offered && weekEndingOf(dueDate) === friday,
-  );
+  const due = dueInWeek(instances, friday);
   const approved = due.filter(({ status }) => status === 'approved');
   return {
     done: due.filter(isDone).length,

@@ -1,6 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 const HOLD_MS = 1500;
+
+const updated = <Row extends { id: string }>(
+  list: readonly Row[],
+  newer: readonly Row[],
+) => list.map(row => newer.find(({ id }) => id === row.id) ?? row);
 
 /**
  * Keeps a list still for a moment after each decision, so that a second tap cannot land on a row
@@ -17,11 +22,14 @@ export function useHeldRows<Row extends { id: string }>(
     }
   }, [frozen]);
 
-  const updated = (list: readonly Row[], newer: readonly Row[]) =>
-    list.map(row => newer.find(({ id }) => id === row.id) ?? row);
   const rows = frozen ? updated(frozen, current) : current;
-  return {
-    rows,
-    hold: (...decided: Row[]) => setFrozen(updated(rows, decided)),
-  };
+  const shown = useRef(rows);
+  useEffect(() => {
+    shown.current = rows;
+  });
+  const hold = useCallback(
+    (...decided: Row[]) => setFrozen(updated(shown.current, decided)),
+    [],
+  );
+  return { rows, hold, holding: frozen !== undefined };
 }

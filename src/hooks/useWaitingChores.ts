@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { inChartOrder } from '../../domain/chores/charts';
 import { waitingInstances } from '../../domain/queries/chores';
 import type { ChoreInstance } from '../../domain/records/chores';
 import { useLive, type Live } from './useLive';
@@ -8,7 +9,8 @@ export function useWaitingChores(): Live<ChoreInstance[]> {
   const live = useLive(waitingInstances());
   const rows = live.data;
   const data = useMemo(
-    () => rows?.filter(({ status }) => status === 'submitted'),
+    () =>
+      rows?.filter(({ status }) => status === 'submitted').sort(inChartOrder),
     [rows],
   );
   return { ...live, data };

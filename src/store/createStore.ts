@@ -5,6 +5,7 @@ import type { Platform } from '../services/platform';
 import { connectionChanged, selectConnection } from './connection';
 import { recoverConnection, saveChanges } from './effects';
 import { stillCurrent } from './live';
+import { clearRemindersOnLeaving } from './reminders';
 import { rootReducer } from './rootReducer';
 import { restore } from './signIn';
 import { replayTicks } from './tickQueue';
@@ -31,6 +32,7 @@ export function createStore(
   saveChanges(effects.startListening);
   recoverConnection(effects.startListening);
   replayTicks(effects.startListening);
+  clearRemindersOnLeaving(effects.startListening);
 
   return configureStore({
     reducer: rootReducer,

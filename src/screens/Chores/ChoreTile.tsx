@@ -1,0 +1,101 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { canUndo, isDone } from '../../../domain/chores/states';
+import { Amount } from '../../components/Amount';
+import { Card } from '../../components/Card';
+import { CheckMark } from '../../components/CheckMark';
+import { IconBadge } from '../../components/IconBadge';
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Row';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { radius, space, TOUCH_TARGET } from '../../theme/scales';
+import { pictureOf } from './choreIcons';
+import type { TodayChoreProps } from './ChoreRow';
+import { ChoreState } from './ChoreState';
+import { useTicks } from './useTicks';
+
+const SIGNS = {
+  open: undefined,
+  missed: undefined,
+  submitted: { icon: 'timer-sand', tone: 'amber' },
+  approved: { icon: 'thumb-up', tone: 'emerald' },
+  rejected: { icon: 'restore', tone: 'red' },
+} as const;
+
+/** One of today's chores for a child who can't read yet: the whole picture is the check. */
+export const ChoreTile = memo(({ instance, onNote }: TodayChoreProps) => {
+  const { t } = useTranslation();
+  const { tick, undo } = useTicks(instance);
+  const { title, status, valueCents } = instance;
+  const done = isDone(instance);
+  const sign = SIGNS[status];
+  return (
+    <Card
+      variant={done ? 'tinted' : 'plain'}
+      tone="emerald"
+      accessibilityLabel={title}
+      style={styles.tile}
+    >
+      <Touchable
+        role="checkbox"
+        aria-label={title}
+        aria-checked={done}
+        disabled={done}
+        onPress={tick}
+        style={styles.face}
+      >
+        <View>
+          <IconBadge {...pictureOf(instance)} size={104} />
+          <View style={styles.check}>
+            <CheckMark checked={done} size={40} />
+          </View>
+          <View style={styles.sign}>
+            {sign && <IconBadge {...sign} size={40} />}
+          </View>
+        </View>
+        <Text variant="strong" align="center">
+          {title}
+        </Text>
+      </Touchable>
+      <Stack gap="xxs" align="center">
+        <ChoreState instance={instance} align="center" />
+      </Stack>
+      <Row gap="sm" justify="center" style={styles.foot}>
+        {canUndo(instance) ? (
+          <>
+            <IconButton
+              icon="message-text-outline"
+              label={t('chores.note.add')}
+              onPress={() => onNote(instance)}
+            />
+            <IconButton
+              icon="undo-variant"
+              label={t('chores.undo')}
+              onPress={undo}
+            />
+          </>
+        ) : (
+          valueCents > 0 && <Amount cents={valueCents} variant="heading" />
+        )}
+      </Row>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    gap: 0,
+    padding: space.sm,
+    paddingBottom: 0,
+    borderRadius: radius.xl,
+  },
+  face: { alignItems: 'center', gap: space.sm, paddingTop: space.sm },
+  check: { position: 'absolute', right: -space.md, bottom: -space.xs },
+  sign: { position: 'absolute', left: -space.md, top: -space.xs },
+  foot: { minHeight: TOUCH_TARGET, marginTop: 'auto' },
+});
