@@ -9,6 +9,7 @@ import type { Outside } from './outside';
 import { webhookSigning } from './signing';
 
 export interface Text {
+  id: string;
   phone: string;
   from: 'app' | 'person' | 'carrier';
   body: string;
@@ -20,6 +21,8 @@ const BLOCKS = /^(STOP|STOPALL|UNSUBSCRIBE|CANCEL|END|QUIT|REVOKE|OPT ?OUT)$/i;
 const UNBLOCKS = /^(START|UNSTOP|YES)$/i;
 const BLOCKED_NOTICE = 'You are unsubscribed. Reply START to resubscribe.';
 
+const MAX_SHOWN = 200;
+
 export function createSmsStandIn(outside: Outside) {
   const { db, now, deliver } = outside;
   const provider = providerBehaviour(outside, 'sms');
@@ -27,8 +30,8 @@ export function createSmsStandIn(outside: Outside) {
   const texts = db.collection('standIns/sms/texts');
   const blockOf = (phone: string) => db.doc(`standIns/sms/blocked/${phone}`);
 
-  const keep = (id: string, text: Omit<Text, 'at'>) =>
-    texts.doc(id).set({ ...text, at: now() });
+  const keep = (id: string, text: Omit<Text, 'id' | 'at'>) =>
+    texts.doc(id).set({ ...text, id, at: now() });
 
   const gateway: SmsGateway = {
     send: ({ key, to, body }) =>
@@ -53,6 +56,9 @@ export function createSmsStandIn(outside: Outside) {
       doc => doc.data() as Text,
     );
   }
+
+  /** Everyone's, newest first. */
+  const latest = async () => (await conversation()).slice(-MAX_SHOWN).reverse();
 
   /** What the app has sent to a number, oldest first. */
   const inbox = async (phone: string) =>
@@ -80,6 +86,13 @@ export function createSmsStandIn(outside: Outside) {
 
   return {
     gateway,
-    controls: { ...provider.controls, conversation, inbox, reply, signedReply },
+    controls: {
+      ...provider.controls,
+      conversation,
+      latest,
+      inbox,
+      reply,
+      signedReply,
+    },
   };
 }

@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { dayField, noteField, operationIdField } from '../fields';
+import { dayField, idField, noteField, operationIdField } from '../fields';
+import { MAX_INTEREST_BASIS_POINTS } from '../payday/interest';
 import type { Payday } from '../records/payday';
 import { CHILD, defineCalls, PARENTS, returns } from './define';
 
@@ -43,6 +44,15 @@ export const paydayCalls = defineCalls({
     }),
     result: returns(),
     refusals: ['paydayNotCancelled', 'nothingToPay', 'tooManyRebuilds'],
+  },
+  setInterest: {
+    roles: PARENTS,
+    input: z.strictObject({
+      childId: idField,
+      basisPoints: z.int().min(0).max(MAX_INTEREST_BASIS_POINTS),
+    }),
+    result: returns(),
+    refusals: [],
   },
   openPaySlip: {
     roles: CHILD,

@@ -8,3 +8,13 @@ export const stateOf = ({
   heldReason,
 }: Pick<Payday, 'status' | 'heldReason'>): PaydayState =>
   status === 'held' ? heldReason ?? 'unanswered' : status;
+
+/** On its way to being paid. A declined or unanswered one is not, unless a parent comes back to it. */
+export const isComing = (payday: Payday) =>
+  ['pending', 'approved', 'failed', 'unfunded'].includes(stateOf(payday));
+
+/** How a decision names the build that it was made on. */
+export const paydaySeen = ({ id, revision }: Payday) => ({
+  paydayId: id,
+  revision,
+});

@@ -1,7 +1,8 @@
 import { select } from '../query';
 import { SmsPrompts } from '../records/texts';
 
-const MAX_PROMPTS = 200;
+/** Above one for each request that a family can have waiting, and one for each payday. */
+const MAX_PROMPTS = 300;
 
 const openWith = (field: 'parentId' | 'paydayId' | 'requestId', id: string) =>
   select(SmsPrompts, {

@@ -33,7 +33,13 @@ export const TextThreads = familyCollection('textThreads', 'server', {
   choreList: z
     .object({
       sentAt: instantField,
-      items: z.array(z.object({ instanceIds: z.array(z.string()) })),
+      items: z.array(
+        z.object({
+          instances: z.array(
+            z.object({ instanceId: z.string(), revision: z.int() }),
+          ),
+        }),
+      ),
     })
     .nullable(),
   /** A command that was answered with "Which child?". */

@@ -1,14 +1,10 @@
-import { groupBy, sortBy, sumBy } from 'es-toolkit';
+import { groupBy, sortBy } from 'es-toolkit';
+import { asSeen } from '../chores/states';
+import { valueOf } from '../chores/tally';
 import { formatMoney } from '../money';
 import type { ChoreInstance } from '../records/chores';
 import type { Child } from '../records/family';
-import {
-  counted,
-  MAX_TEXT_LENGTH,
-  plainPunctuation,
-  shortDay,
-  textOf,
-} from './format';
+import { counted, MAX_TEXT_LENGTH, shortDay, textOf } from './format';
 
 /** More numbered lines than a person will read in a text. */
 export const MAX_LISTED = 20;
@@ -20,7 +16,7 @@ const BY_TITLE: Grouping = ({ title }) => `title ${title}`;
 const ALL_TOGETHER: Grouping = () => 'all';
 
 export const worthOf = (instances: ChoreInstance[]) =>
-  formatMoney(sumBy(instances, instance => instance.valueCents));
+  formatMoney(valueOf(instances));
 
 function nameOf([first, ...rest]: ChoreInstance[]) {
   if (!first || rest.some(({ title }) => title !== first.title)) {
@@ -28,7 +24,7 @@ function nameOf([first, ...rest]: ChoreInstance[]) {
   }
   const when =
     rest.length > 0 ? `x${rest.length + 1}` : shortDay(first.dueDate);
-  return `${plainPunctuation(first.title)} (${when})`;
+  return `${first.title} (${when})`;
 }
 
 function listBy(
@@ -49,9 +45,9 @@ function listBy(
     }
   }
   return {
-    items: items.map(item => ({ instanceIds: item.map(({ id }) => id) })),
+    items: items.map(item => ({ instances: item.map(asSeen) })),
     body: textOf(
-      `TidyPenny: ${counted(waiting.length, 'chore')} (${worthOf(
+      `${counted(waiting.length, 'chore')} (${worthOf(
         waiting,
       )}) to check before payday.`,
       ...lines,

@@ -6,16 +6,14 @@ import { bareReply } from './parseReply';
 const MIN_SHORT_FORM = 3;
 
 const lower = (name: string) => plainPunctuation(bareReply(name)).toLowerCase();
-const folded = (name: string) => deburr(lower(name));
 
 /** From the most exact way of typing a name to the least. */
 const LIKENESSES: ((name: string, typed: string) => boolean)[] = [
-  (name, typed) => lower(name) === lower(typed),
-  (name, typed) => folded(name) === folded(typed),
+  (name, typed) => name === typed,
+  (name, typed) => deburr(name) === deburr(typed),
   (name, typed) =>
-    typed.length >= MIN_SHORT_FORM && folded(name).startsWith(folded(typed)),
-  (name, typed) => folded(name).split(' ')[0] === folded(typed),
-  (_, typed) => typed === '',
+    typed.length >= MIN_SHORT_FORM && deburr(name).startsWith(deburr(typed)),
+  (name, typed) => deburr(name).split(' ')[0] === deburr(typed),
 ];
 
 /** The children whom a typed name could mean. It is clear only if there is exactly one. */
@@ -24,5 +22,5 @@ export const childrenNamed = <T extends { displayName: string }>(
   children: T[],
 ): T[] =>
   LIKENESSES.map(isLike =>
-    children.filter(child => isLike(child.displayName, typed)),
+    children.filter(child => isLike(lower(child.displayName), lower(typed))),
   ).find(matches => matches.length > 0) ?? [];

@@ -9,6 +9,9 @@ export type Reply =
 /** Room for the longest "OK 1 2 3 …". Nothing longer is a command. */
 export const MAX_REPLY_LENGTH = 320;
 
+/** From one parent. */
+export const MAX_REPLIES_AN_HOUR = 40;
+
 const KEYWORDS = [
   ['stop', /^(stop|stopall|unsubscribe|cancel|end|quit|revoke|opt[ -]?out)$/i],
   ['start', /^(start|unstop)$/i],
@@ -22,7 +25,7 @@ const ABOUT_CHILD = /^(freeze|sick)(?: (.+))?$/i;
 
 /** A reply without outer spaces, end punctuation and the invisible marks that keyboards add. */
 export const bareReply = (text: string) =>
-  text
+  (text.trim().length > MAX_REPLY_LENGTH ? '' : text)
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
     .replace(/\s+/g, ' ')
@@ -31,8 +34,7 @@ export const bareReply = (text: string) =>
 
 /** A reply is matched whole, so that a sentence which only contains a command decides nothing. */
 export function parseReply(text: string): Reply {
-  const typed = text.trim();
-  const words = typed.length > MAX_REPLY_LENGTH ? '' : bareReply(typed);
+  const words = bareReply(text);
 
   const [, decision, number] = DECISION.exec(words) ?? [];
   if (decision) {

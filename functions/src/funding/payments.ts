@@ -4,6 +4,7 @@ import type { Work } from '../core/work';
 import type { TakenPayment } from '../gateways/payments';
 import { creditFamily } from '../ledger/balances';
 import { post } from '../ledger/post';
+import { releaseUnfunded } from '../payday/releaseUnfunded';
 
 /** A record's id made from the processor's, which may hold any character. */
 export const derivedId = (kind: string, processorId: string) =>
@@ -45,6 +46,7 @@ export async function creditPayment(
     externalRef: taken.paymentId,
     legs: { payments: -amountCents, ...legs },
   });
+  await releaseUnfunded(work);
   work.put(TopUps, {
     ...topUp,
     status: 'paid',

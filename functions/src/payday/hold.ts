@@ -1,5 +1,5 @@
 import { instantOf, localDay } from '../../../domain/days';
-import { Families, type Family } from '../../../domain/records/family';
+import { Families } from '../../../domain/records/family';
 import {
   Paydays,
   type HeldReason,
@@ -35,16 +35,15 @@ export const textIfStillHeld: Task<Pick<Payday, 'id' | 'heldReason'>> = {
         await once(
           work,
           { id, callerId: familyId, name: 'hold', input },
-          async () =>
-            textParents(work, `TidyPenny: ${await standingOf(work, payday)}`),
+          async () => textParents(work, await standingOf(work, payday)),
         );
       }
     }),
 };
 
 /** The clock holds paydays at midnight, and no parent wants that text before morning. */
-export function textAboutHold(work: Work, family: Family, payday: Payday) {
-  const { utcOffsets } = family;
+export async function textAboutHold(work: Work, payday: Payday) {
+  const { utcOffsets } = await work.need(Families, work.familyId);
   const morning = instantOf(
     utcOffsets,
     localDay(utcOffsets, work.now),

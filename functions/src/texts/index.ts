@@ -1,7 +1,9 @@
 import type { Feature } from '../core/feature';
+import { smsReply } from './receive';
 import { sendToNumber, sendToParent } from './send';
 
 export const texts: Feature = {
   calls: {},
   tasks: [sendToNumber, sendToParent],
+  webhooks: { smsReply },
 };

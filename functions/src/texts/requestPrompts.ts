@@ -24,7 +24,7 @@ export async function askAboutRequest(
       request,
       description,
     );
-    const text = `TidyPenny: ${prompt.summary}. Reply ${howToAnswer(prompt)}.`;
+    const text = `${prompt.summary}. Reply ${howToAnswer(prompt)}.`;
     textParent(work, parent, text);
   }
 }

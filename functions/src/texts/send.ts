@@ -1,9 +1,10 @@
 import { familyParents } from '../../../domain/queries/family';
 import { Parents, type Parent } from '../../../domain/records/family';
-import { splitText } from '../../../domain/texts/format';
+import { plainPunctuation, splitText } from '../../../domain/texts/format';
 import { Reader } from '../core/reader';
 import { transact, type Work } from '../core/work';
 import { enqueue, type Task } from '../outbox/task';
+import { setTexts } from './optIn';
 
 /** About a day of tries, after which a text would only confuse. */
 const MAX_FAILURES = 28;
@@ -34,7 +35,7 @@ export const sendToParent: Task<{ parentId: string; body: string }> = {
       await transact(world, familyId, async work => {
         const latest = await work.get(Parents, parentId);
         if (latest?.phone === text.to) {
-          work.put(Parents, { ...latest, smsOptIn: false });
+          await setTexts(work, latest, false);
         }
       });
     }
@@ -48,8 +49,9 @@ export function textNumber(work: Work, phone: string, body: string) {
   }
 }
 
+/** Signs the text with our name, as carriers require. */
 export function textParent(work: Work, parent: Parent, text: string) {
-  for (const body of splitText(text)) {
+  for (const body of splitText(plainPunctuation(`TidyPenny: ${text}`))) {
     enqueue(work, sendToParent, { parentId: parent.id, body });
   }
 }
