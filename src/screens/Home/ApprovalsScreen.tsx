@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { ChoreApprovals } from '../Chores/ChoreApprovals';
 import { RequestApprovals } from '../Requests/RequestApprovals';
 
 export default function ApprovalsScreen() {
   const { t } = useTranslation();
   return (
     <Screen title={t('home.tabs.approvals')}>
+      <ChoreApprovals />
       <RequestApprovals />
       <EmptyState
         icon="check-all"

@@ -3,6 +3,7 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { useChild } from '../../hooks/useFamily';
 import type { ScreenProps } from '../../navigation/types';
+import { WeekChart } from '../Chores/WeekChart';
 import { Balances } from './Balances';
 import { Shortcuts, type Shortcut } from './Shortcuts';
 
@@ -39,6 +40,7 @@ export default function ChildDetailScreen({
     >
       <Balances childId={childId} />
       <Shortcuts childId={childId} screens={EVERYDAY} />
+      <WeekChart childId={childId} />
     </Screen>
   );
 }

@@ -1,6 +1,9 @@
+import { ageBandOn } from '../../../domain/chores/ageBand';
 import { Screen } from '../../components/Screen';
+import { useToday } from '../../hooks/useClock';
 import { useChild } from '../../hooks/useFamily';
 import { useSession } from '../../hooks/useSession';
+import { TodayChores } from '../Chores/TodayChores';
 import { Balances } from './Balances';
 import { Shortcuts, type Shortcut } from './Shortcuts';
 import { useGreeting } from './useGreeting';
@@ -12,10 +15,13 @@ const RECORDS: Shortcut[] = ['MyWeek', 'MoneyHistory', 'PaySlips', 'Report'];
 export default function ChildHomeScreen() {
   const childId = useSession().userId;
   const child = useChild(childId).data;
+  const today = useToday();
+  const young = !!child && ageBandOn(child.birthDate, today) === '5-7';
   useNoticePermission();
   return (
     <Screen greeting={useGreeting()} title={child?.displayName ?? ''}>
       <Balances childId={childId} />
+      <TodayChores childId={childId} pictures={young} />
       <Shortcuts childId={childId} screens={MONEY} />
       <Shortcuts childId={childId} screens={RECORDS} />
     </Screen>

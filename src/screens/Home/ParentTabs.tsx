@@ -13,6 +13,7 @@ import type { ParentTabParams } from './routes';
 
 const Tabs = createBottomTabNavigator<ParentTabParams>();
 
+const ChoresScreen = lazyScreen(() => import('../Chores/ChoresScreen'));
 const ApprovalsScreen = lazyScreen(() => import('./ApprovalsScreen'));
 
 const tabIcon =
@@ -44,6 +45,11 @@ export default function ParentTabs() {
         name="ParentHome"
         component={ParentHomeScreen}
         options={{ title: t('home.tabs.home'), tabBarIcon: tabIcon('home') }}
+      />
+      <Tabs.Screen
+        name="Chores"
+        component={ChoresScreen}
+        options={{ title: t('home.tabs.chores'), tabBarIcon: tabIcon('broom') }}
       />
       <Tabs.Screen
         name="Approvals"
