@@ -15,6 +15,8 @@ export const NOTICE_KINDS = [
   'paydayHeld',
   'paydayPaid',
   'fundsShort',
+  'topUpDisputed',
+  'withdrawalFailed',
   'cardDeclined',
   'parentSignedIn',
 ] as const;

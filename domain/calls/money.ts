@@ -19,7 +19,7 @@ export const bonusAmount = amountField(MIN_BONUS_CENTS, MAX_BONUS_CENTS);
 export const moveAmount = amountField(1, MAX_MOVE_CENTS);
 export const messageField = noteField(MAX_MESSAGE_LENGTH);
 
-const areaPart = amountField(0, MAX_MOVE_CENTS);
+export const areaPart = amountField(0, MAX_MOVE_CENTS);
 
 export const moneyCalls = defineCalls({
   payBonus: {
@@ -51,7 +51,7 @@ export const moneyCalls = defineCalls({
     }),
     /** A request's id means that nothing moves until a parent approves. */
     result: returns<{ requestId: string | null }>(),
-    refusals: ['sameArea'],
+    refusals: ['sameArea', 'tooManyRequests', 'askedTooOften'],
   },
   cashOut: {
     roles: PARENTS,

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { familyCollection, type RecordOf } from '../collections';
-import { centsField, instantField } from '../fields';
+import { centsField, dayField, instantField } from '../fields';
 import { actorField } from './family';
 
 /** A parent's visit to the processor's checkout page. */
@@ -11,6 +11,8 @@ export const TopUps = familyCollection('topUps', 'parents', {
   checkoutUrl: z.string().nullable(),
   /** The part that went to what the family owed. */
   repaidCents: centsField,
+  /** The Fridays of the approved paydays that were waiting for it. */
+  releasedPaydays: z.array(dayField),
   startedBy: actorField,
   createdAt: instantField,
 });

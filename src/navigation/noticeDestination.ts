@@ -23,6 +23,10 @@ function forParent({
       return ['PaydayPreview', { paydayId: subjectId }];
     case 'fundsShort':
       return ['Fund', { amountCents }];
+    case 'topUpDisputed':
+      return ['ParentTabs', { screen: 'Activity' }];
+    case 'withdrawalFailed':
+      return ['Withdraw'];
     case 'parentSignedIn':
       return ['Devices'];
     default:

@@ -5,6 +5,7 @@ import type { Work } from '../core/work';
 import type { Dispute } from '../gateways/payments';
 import { chargeFamily, creditFamily } from '../ledger/balances';
 import { post } from '../ledger/post';
+import { notifyParents } from '../notices/notify';
 import { derivedId } from './payments';
 
 /**
@@ -40,6 +41,7 @@ export async function followDispute(
       },
     });
     work.put(Payments, { ...payment, refundable: false });
+    notifyParents(work, { kind: 'topUpDisputed', amountCents });
   }
   if (status === 'won' && !won) {
     await post(work, {

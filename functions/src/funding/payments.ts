@@ -46,12 +46,13 @@ export async function creditPayment(
     externalRef: taken.paymentId,
     legs: { payments: -amountCents, ...legs },
   });
-  await releaseUnfunded(work);
+  const released = await releaseUnfunded(work);
   work.put(TopUps, {
     ...topUp,
     status: 'paid',
     amountCents,
     repaidCents: cents(legs.owed),
+    releasedPaydays: released.map(payday => payday.weekEnding),
   });
   return work.add(Payments, {
     id,

@@ -5,6 +5,7 @@ import { TopUps } from '../../../domain/records/funding';
 import { describeFault } from '../core/faults';
 import type { Handler } from '../core/feature';
 import { countUse } from '../core/rateLimit';
+import { Reader } from '../core/reader';
 import { needGateway, refuse } from '../core/refuse';
 import { transact } from '../core/work';
 import type { World } from '../core/world';
@@ -27,8 +28,12 @@ async function closeCheckout(world: World, tag: PaymentTag) {
 
 export const expireCheckout: Task<{ topUpId: string }> = {
   kind: 'expireCheckout',
-  run: ({ world, familyId }, { topUpId }) =>
-    closeCheckout(world, { familyId, recordId: topUpId }),
+  async run({ world, familyId }, { topUpId }) {
+    const topUp = await new Reader(world, familyId).get(TopUps, topUpId);
+    if (topUp && topUp.status !== 'paid') {
+      await closeCheckout(world, { familyId, recordId: topUpId });
+    }
+  },
 };
 
 /** Nobody can pay on a page whose address we never got, so here a timeout is as good as a "no". */
@@ -67,6 +72,7 @@ export const fundFamily: Handler<'fundFamily'> = {
         status: 'pending',
         checkoutUrl: null,
         repaidCents: ZERO,
+        releasedPaydays: [],
         startedBy: actor,
         createdAt: work.now,
       });

@@ -1,11 +1,12 @@
 import { cents } from '../../../domain/money';
 import { Payments } from '../../../domain/records/funding';
 import { Transactions } from '../../../domain/records/ledger';
+import { refuse } from '../core/refuse';
 import type { Work } from '../core/work';
 import type { TransferStatus } from '../gateways/payments';
 import { creditFamily } from '../ledger/balances';
 import { conclude, post } from '../ledger/post';
-import { refuse } from '../core/refuse';
+import { notifyParents } from '../notices/notify';
 
 /** A rejection is final, and puts the money back once, even if it follows a success. */
 export async function followTransfer(
@@ -39,6 +40,7 @@ export async function followTransfer(
       ...(await creditFamily(work, amountCents)),
     },
   });
+  notifyParents(work, { kind: 'withdrawalFailed', amountCents });
   if (paymentId) {
     const payment = await work.need(Payments, paymentId);
     const refundedCents = cents(payment.refundedCents - amountCents);

@@ -1,3 +1,4 @@
+import { chargeLegs, creditLegs } from '../../../domain/funds';
 import { AREA_KINDS, ZERO, type AreaKind } from '../../../domain/money';
 import {
   areaId,
@@ -38,14 +39,8 @@ export async function areaBalances(reader: Reader, childId: string) {
 export const familyFunds = async (reader: Reader) =>
   (await reader.get(Funds, FUNDS_ID)) ?? NO_FUNDS;
 
-/** Legs for a charge that cannot be refused: the family owes what its balance does not cover. */
-export async function chargeFamily(reader: Reader, amount: number) {
-  const covered = Math.min(amount, (await familyFunds(reader)).balanceCents);
-  return { family: -covered, owed: covered - amount };
-}
+export const chargeFamily = async (reader: Reader, amount: number) =>
+  chargeLegs(await familyFunds(reader), amount);
 
-/** Legs for money that reaches the family: what it owes is repaid first. */
-export async function creditFamily(reader: Reader, amount: number) {
-  const repaid = Math.min(amount, (await familyFunds(reader)).owedCents);
-  return { family: amount - repaid, owed: repaid };
-}
+export const creditFamily = async (reader: Reader, amount: number) =>
+  creditLegs(await familyFunds(reader), amount);

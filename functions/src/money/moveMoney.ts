@@ -2,6 +2,7 @@ import { moveNeedsApproval } from '../../../domain/moves';
 import type { Handler } from '../core/feature';
 import { refuse } from '../core/refuse';
 import { balanceRefs, post } from '../ledger/post';
+import { openRequest } from '../requests/open';
 
 export const moveMoney: Handler<'moveMoney'> = {
   needs: ({ childId, from, to }) => balanceRefs(childId, [from, to]),
@@ -11,7 +12,15 @@ export const moveMoney: Handler<'moveMoney'> = {
       refuse('sameArea', undefined, 'to');
     }
     if (moveNeedsApproval(family, actor.role, from)) {
-      refuse('notAllowed');
+      await openRequest(work, {
+        id,
+        childId,
+        kind: 'save_withdraw',
+        fromArea: from,
+        toArea: to,
+        amountCents,
+      });
+      return { requestId: id };
     }
     await post(work, {
       id,
