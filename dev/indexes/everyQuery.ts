@@ -8,9 +8,13 @@ const QUERIES = path.join(__dirname, '../../domain/queries');
 /** Reads as an id, a day or a limit alike. */
 const ANY = '2027-01-15';
 
+const FEEDS = [null, ANY].map(childId => ({ childId, before: 1, limit: 1 }));
+
 /** Queries whose shape depends on their arguments, with arguments for every shape. */
 const ARGUMENTS: Record<string, unknown[][]> = {
   dueIn: [Schedules, Outbox].map(queue => [queue, ANY, ANY]),
+  moneyEvents: FEEDS.flatMap(feed => [[feed], [feed, [ANY]]]),
+  choreEvents: FEEDS.map(feed => [feed]),
 };
 
 /** Every query of the app and the server. ESLint keeps them all in `domain/queries/`. */

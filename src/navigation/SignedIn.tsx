@@ -6,6 +6,7 @@ import { Screen, ScreenNoticeContext } from '../components/Screen';
 import { FamilyContext } from '../hooks/useFamily';
 import { useRecord } from '../hooks/useLive';
 import { useSession } from '../hooks/useSession';
+import { UnfinishedOperations } from '../screens/Money/UnfinishedOperations';
 import { Notices } from './Notices';
 import { ScreenStack } from './ScreenStack';
 
@@ -28,6 +29,7 @@ export function SignedIn() {
         <ScreenStack audience={role} />
       </ScreenNoticeContext>
       <Notices />
+      <UnfinishedOperations />
     </FamilyContext>
   );
 }

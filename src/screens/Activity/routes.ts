@@ -4,4 +4,9 @@ export type ActivityParams = {
   MoneyHistory: { childId: string };
 };
 
-export const activityRoutes: Routes<ActivityParams> = {};
+export const activityRoutes: Routes<ActivityParams> = {
+  MoneyHistory: {
+    for: ['parent', 'child'],
+    load: () => import('./MoneyHistoryScreen'),
+  },
+};

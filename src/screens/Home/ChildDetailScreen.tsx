@@ -3,6 +3,7 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { useChild } from '../../hooks/useFamily';
 import type { ScreenProps } from '../../navigation/types';
+import { RecentActivity } from '../Activity/RecentActivity';
 import { WeekChart } from '../Chores/WeekChart';
 import { Balances } from './Balances';
 import { Shortcuts, type Shortcut } from './Shortcuts';
@@ -41,6 +42,7 @@ export default function ChildDetailScreen({
       <Balances childId={childId} />
       <Shortcuts childId={childId} screens={EVERYDAY} />
       <WeekChart childId={childId} />
+      <RecentActivity childId={childId} />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { useToday } from '../../hooks/useClock';
 import { useChild } from '../../hooks/useFamily';
 import { useSession } from '../../hooks/useSession';
 import { TodayChores } from '../Chores/TodayChores';
+import { BonusNotes } from '../Money/BonusNotes';
 import { Balances } from './Balances';
 import { Shortcuts, type Shortcut } from './Shortcuts';
 import { useGreeting } from './useGreeting';
@@ -21,6 +22,7 @@ export default function ChildHomeScreen() {
   return (
     <Screen greeting={useGreeting()} title={child?.displayName ?? ''}>
       <Balances childId={childId} />
+      <BonusNotes childId={childId} />
       <TodayChores childId={childId} pictures={young} />
       <Shortcuts childId={childId} screens={MONEY} />
       <Shortcuts childId={childId} screens={RECORDS} />

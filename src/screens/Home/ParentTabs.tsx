@@ -15,6 +15,7 @@ const Tabs = createBottomTabNavigator<ParentTabParams>();
 
 const ChoresScreen = lazyScreen(() => import('../Chores/ChoresScreen'));
 const ApprovalsScreen = lazyScreen(() => import('./ApprovalsScreen'));
+const ActivityScreen = lazyScreen(() => import('../Activity/ActivityScreen'));
 
 const tabIcon =
   (name: IconName) =>
@@ -57,6 +58,14 @@ export default function ParentTabs() {
         options={{
           title: t('home.tabs.approvals'),
           tabBarIcon: tabIcon('check-decagram'),
+        }}
+      />
+      <Tabs.Screen
+        name="Activity"
+        component={ActivityScreen}
+        options={{
+          title: t('home.tabs.activity'),
+          tabBarIcon: tabIcon('history'),
         }}
       />
     </Tabs.Navigator>

@@ -8,4 +8,13 @@ export type MoneyParams = {
   Withdraw: undefined;
 };
 
-export const moneyRoutes: Routes<MoneyParams> = {};
+export const moneyRoutes: Routes<MoneyParams> = {
+  Fund: { for: ['parent'], load: () => import('./FundScreen') },
+  Bonus: { for: ['parent'], load: () => import('./BonusScreen') },
+  MoveMoney: {
+    for: ['parent', 'child'],
+    load: () => import('./MoveMoneyScreen'),
+  },
+  CashOut: { for: ['parent'], load: () => import('./CashOutScreen') },
+  Withdraw: { for: ['parent'], load: () => import('./WithdrawScreen') },
+};

@@ -1,0 +1,20 @@
+import type { ComponentProps } from 'react';
+import type { Amount } from '../../components/Amount';
+import type { IconName } from '../../components/Icon';
+import type { Tag } from '../../components/Tag';
+import type { Tone } from '../../theme/tones';
+
+/** An event in words and a picture, for its row and for its details. */
+export interface Story {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  /** Such as "Approved by Dana". Missing when the schedule or a provider did it. */
+  by?: string;
+  amount: Pick<
+    ComponentProps<typeof Amount>,
+    'cents' | 'signed' | 'voided' | 'muted'
+  >;
+  status?: ComponentProps<typeof Tag>;
+  notes: string[];
+}

@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import { uniq } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+import { moveAmount } from '../../../domain/calls/money';
+import { typedAmount } from '../../../domain/fields';
+import type { Cents } from '../../../domain/money';
+import { moveNeedsApproval, type Move } from '../../../domain/moves';
+import { Banner } from '../../components/Banner';
+import { AmountField } from '../../components/form/AmountField';
+import { Screen } from '../../components/Screen';
+import { useToast } from '../../components/Toast';
+import { useAreas } from '../../hooks/useBalances';
+import { useMoneyCall } from '../../hooks/useCall';
+import { useFamily } from '../../hooks/useFamily';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useSession } from '../../hooks/useSession';
+import type { ScreenProps } from '../../navigation/types';
+import { Balances } from '../Home/Balances';
+import { coveredBy } from './coveredBy';
+import { expectAreas } from './expectAreas';
+import { ForChild, type ChildFormProps } from './ForChild';
+import { MoneyFooter } from './MoneyFooter';
+import { MovePicker } from './MovePicker';
+import { typedCents } from './typedCents';
+
+const USUAL_CENTS = [100, 200, 500];
+
+/** The usual amounts that a balance covers, and then all of it. */
+const picksUpTo = (balanceCents: number) =>
+  uniq([...USUAL_CENTS, balanceCents]).filter(
+    pick => pick > 0 && pick <= balanceCents,
+  );
+
+function MoveForm({ title, child, picker }: ChildFormProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const areas = useAreas(child.id).data;
+  const call = useMoneyCall('moveMoney');
+  const [move, setMove] = useState<Move>({ from: 'spend', to: 'save' });
+  const [asked, setAsked] = useState<string>();
+  const { from, to } = move;
+  const asking = moveNeedsApproval(useFamily(), useSession().role, from);
+  const job = asking ? 'ask' : 'move';
+  const form = useSchemaForm(
+    z.object({
+      amountCents: typedAmount(coveredBy(areas?.[from], moveAmount)),
+    }),
+    { amountCents: '' },
+  );
+  const typed = typedCents(form.watch('amountCents'));
+
+  function send({ amountCents }: { amountCents: Cents }) {
+    const changes = asking ? {} : { [from]: -amountCents, [to]: amountCents };
+    setAsked(undefined);
+    return call.run(
+      { childId: child.id, ...move, amountCents },
+      {
+        summary: t('money.move.summary', { ...move, amountCents }),
+        expect: areas && expectAreas(areas, changes),
+      },
+    );
+  }
+
+  const footer = (
+    <MoneyFooter
+      call={call}
+      error={form.error}
+      label={t(`money.move.${job}${typed ? '' : 'Blank'}`, {
+        amountCents: typed,
+        to,
+      })}
+      onPress={form.submit(send, ({ requestId }, { amountCents }) => {
+        call.renew();
+        form.reset();
+        if (requestId) {
+          setAsked(t('money.move.askDone', { amountCents, to }));
+        } else {
+          toast.show(t('money.move.moveDone', { amountCents, to }));
+        }
+      })}
+    />
+  );
+  return (
+    <Screen title={title} footer={footer}>
+      {picker}
+      <Balances childId={child.id} />
+      {asked && (
+        <Banner
+          variant="success"
+          text={asked}
+          action={{
+            label: t('money.move.myRequests'),
+            onPress: () => navigation.navigate('MyRequests'),
+          }}
+        />
+      )}
+      <MovePicker move={move} onChange={setMove} />
+      <AmountField
+        control={form.control}
+        name="amountCents"
+        label={t('money.amount')}
+        hint={asking ? t('money.move.needsApproval') : undefined}
+        quickPicks={picksUpTo(areas?.[from].balanceCents ?? 0)}
+      />
+    </Screen>
+  );
+}
+
+export default function MoveMoneyScreen({ route }: ScreenProps<'MoveMoney'>) {
+  const { t } = useTranslation();
+  return (
+    <ForChild
+      title={t('money.move.title')}
+      childId={route.params.childId}
+      Form={MoveForm}
+    />
+  );
+}

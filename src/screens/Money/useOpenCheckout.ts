@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next';
+import { useToast } from '../../components/Toast';
+import { usePlatform } from '../../hooks/usePlatform';
+
+export function useOpenCheckout() {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const platform = usePlatform();
+  return (url: string) =>
+    platform.openUrl(url).catch(() => toast.show(t('money.topUp.noBrowser')));
+}
