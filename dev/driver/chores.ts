@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import type { CallInput } from '../../domain/calls';
 import { asSeen, type Verdict } from '../../domain/chores/states';
 import { localDay, type Day } from '../../domain/days';
@@ -5,6 +6,7 @@ import { newId } from '../../domain/ids';
 import { cents } from '../../domain/money';
 import { waitingInstances } from '../../domain/queries/chores';
 import {
+  Chores,
   instanceId,
   Instances,
   type ChoreInstance,
@@ -39,6 +41,36 @@ export async function assignChore(
   return choreId;
 }
 
+/** Changes some of a chore's details, and keeps the rest. */
+export async function editChore(
+  driver: Driver,
+  { familyId, owner }: Family,
+  choreId: string,
+  changes: ChoreDetails,
+) {
+  const chore = await driver.read(familyId).need(Chores, choreId);
+  await driver.call(owner, 'editChore', {
+    ...omit(chore, ['id', 'familyId', 'active', 'since']),
+    ...changes,
+    choreId,
+    valueCents: cents(changes.valueCents ?? chore.valueCents),
+  });
+}
+
+export const deleteChore = (
+  driver: Driver,
+  { owner }: Family,
+  choreId: string,
+) => driver.call(owner, 'deleteChore', { choreId });
+
+async function instanceToday(driver: Driver, child: Child, choreId: string) {
+  const { familyId } = child.signIn.session;
+  const reader = driver.read(familyId);
+  const { utcOffsets } = await reader.need(Families, familyId);
+  const today = localDay(utcOffsets, reader.now);
+  return reader.need(Instances, instanceId(choreId, child.id, today));
+}
+
 /** The child ticks today's instance of a chore. Gives the instance as it is afterwards. */
 export async function tick(
   driver: Driver,
@@ -46,18 +78,27 @@ export async function tick(
   choreId: string,
   note = '',
 ) {
-  const { familyId } = child.signIn.session;
-  const reader = driver.read(familyId);
-  const { utcOffsets } = await reader.need(Families, familyId);
-  const id = instanceId(choreId, child.id, localDay(utcOffsets, reader.now));
   await driver.call(child.signIn, 'tickChore', {
-    ...asSeen(await reader.need(Instances, id)),
+    ...asSeen(await instanceToday(driver, child, choreId)),
     childId: child.id,
     note,
-    tickedAt: reader.now,
+    tickedAt: driver.world.now(),
   });
-  return driver.read(familyId).need(Instances, id);
+  return instanceToday(driver, child, choreId);
 }
+
+/** The child takes today's open job or, if it is not `wanted`, gives it back. */
+export const claimJob = async (
+  driver: Driver,
+  child: Child,
+  choreId: string,
+  wanted = true,
+) =>
+  driver.call(child.signIn, 'claimJob', {
+    childId: child.id,
+    instanceId: (await instanceToday(driver, child, choreId)).id,
+    wanted,
+  });
 
 export const decide = (
   driver: Driver,

@@ -138,9 +138,14 @@ export const choresCalls = defineCalls({
   },
   claimJob: {
     roles: CHILD,
-    input: z.strictObject({ childId: idField, instanceId: idField }),
+    input: z.strictObject({
+      childId: idField,
+      instanceId: idField,
+      /** False gives the job back. */
+      wanted: z.boolean().default(true),
+    }),
     result: returns(),
-    refusals: ['jobGone', 'choreNotDue'],
+    refusals: ['jobGone', 'choreNotDue', 'choreChanged'],
   },
   /** Decides those that it can, and is refused only if that is none of them. */
   decideChores: {

@@ -31,6 +31,8 @@ const openInstance = (
   trusted,
   revision: 0,
   offered: false,
+  claimed: false,
+  sentBack: false,
   paydayId: null,
 });
 
@@ -61,12 +63,18 @@ export function planChore(
     const settled = standing.find(({ status }) => status !== 'open');
     const isHome = (childId: string) => !isAway(spells, childId, day);
     const home = chore.childIds.filter(isHome);
-    const giveTo = (childIds: string[], offered = false) =>
+    const giveTo = (
+      childIds: string[],
+      job?: { offered: true } | { claimed: true },
+    ) =>
       childIds.flatMap(childId => {
-        const { status = 'open', revision = 0 } =
-          standing.find(one => one.childId === childId) ?? {};
+        const {
+          status = 'open',
+          revision = 0,
+          sentBack = false,
+        } = standing.find(one => one.childId === childId) ?? {};
         return status === 'open'
-          ? { ...openInstance(chore, childId, day), revision, offered }
+          ? { ...openInstance(chore, childId, day), revision, sentBack, ...job }
           : [];
       });
 
@@ -83,12 +91,12 @@ export function planChore(
       turns.push({ day, childId });
       return giveTo([childId]);
     }
-    const claimed =
+    const taken =
       settled ??
-      standing.find(
-        one => !one.offered && one.revision > 0 && home.includes(one.childId),
-      );
-    return claimed ? giveTo([claimed.childId]) : giveTo(home, true);
+      standing.find(one => one.claimed && home.includes(one.childId));
+    return taken
+      ? giveTo([taken.childId], { claimed: true })
+      : giveTo(home, { offered: true });
   }
 
   const open = days.filter(day => fallsOn(chore, day)).flatMap(planDay);

@@ -23,9 +23,8 @@ export const ticked = (
 ): ChoreInstance => ({
   ...instance,
   ...UNTOUCHED,
-  // What a parent has sent back goes back to a parent.
   status:
-    instance.trusted && !syncedLate && instance.status !== 'rejected'
+    instance.trusted && !syncedLate && !instance.sentBack
       ? 'approved'
       : 'submitted',
   revision: instance.revision + 1,
@@ -42,8 +41,8 @@ export const undone = (instance: ChoreInstance): ChoreInstance => ({
 export const isDone = ({ status }: ChoreInstance) =>
   status === 'submitted' || status === 'approved';
 
-export const canTick = (instance: ChoreInstance, today: Day) =>
-  instance.dueDate === today && !instance.offered && !isDone(instance);
+export const canRelease = ({ claimed, status }: ChoreInstance) =>
+  claimed && status === 'open';
 
 /** A trusted chore's approval is nobody's decision, so it can be undone too. */
 export const canUndo = (instance: ChoreInstance) =>

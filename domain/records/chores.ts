@@ -50,6 +50,10 @@ export const Instances = familyCollection('choreInstances', 'child', {
   revision: z.int(),
   /** An open job that the child may claim. Until then it is neither due nor missed. */
   offered: z.boolean(),
+  /** An open job that the child has taken, and may give back until it is ticked. */
+  claimed: z.boolean(),
+  /** A parent has rejected it, so it never approves itself again, whatever is undone. */
+  sentBack: z.boolean(),
   note: z.string(),
   submittedBy: actorField.nullable(),
   /** The tick arrived after its day had ended, or after the chore had changed. */

@@ -50,12 +50,12 @@ function obstacleTo(
 function tellChildren(work: Work, decided: ChoreInstance[], verdict: Verdict) {
   const byChild = groupBy(decided, ({ childId }) => childId);
   for (const [childId, theirs] of Object.entries(byChild)) {
-    const [only] = theirs.length === 1 ? theirs : [];
+    const [first] = theirs;
     notifyChild(work, childId, {
       kind: verdict === 'approved' ? 'choresApproved' : 'choreRejected',
       count: theirs.length,
       amountCents: valueOf(theirs),
-      ...(only && { subjectId: only.id, title: only.title }),
+      ...(first && { subjectId: first.id, title: first.title }),
     });
   }
 }
@@ -95,6 +95,7 @@ export async function decideInstances(
         decidedBy: parent,
         decidedAt: work.now,
         reason,
+        sentBack: instance.sentBack || verdict === 'rejected',
         createdAt: instance.createdAt ?? work.now,
       }),
     );

@@ -1,6 +1,12 @@
 import type { CheckedInput } from '../../../domain/calls';
 import { LATE_TICK_DAYS } from '../../../domain/chores/limits';
-import { canUndo, isDone, ticked, undone } from '../../../domain/chores/states';
+import {
+  canRelease,
+  canUndo,
+  isDone,
+  ticked,
+  undone,
+} from '../../../domain/chores/states';
 import { daysBetween, localDay, type Day } from '../../../domain/days';
 import { ref } from '../../../domain/query';
 import {
@@ -117,7 +123,7 @@ export const undoTick: Handler<'undoTick'> = {
 };
 
 export const claimJob: Handler<'claimJob'> = {
-  async transact({ work, today }, { childId, instanceId }) {
+  async transact({ work, today }, { childId, instanceId, wanted }) {
     const instance = await work.get(Instances, instanceId);
     // A job that a sibling took gets the same answer as one that a parent removed.
     if (instance?.childId !== childId || instance.dueDate < today) {
@@ -126,10 +132,13 @@ export const claimJob: Handler<'claimJob'> = {
     if (instance.dueDate > today) {
       refuse('choreNotDue');
     }
-    if (instance.offered) {
-      const revision = instance.revision + 1;
-      saveInstance(work, { ...instance, offered: false, revision });
-      await replanChore(work, await work.need(Chores, instance.choreId));
+    if (wanted ? instance.claimed : instance.offered) {
+      return;
     }
+    if (!(wanted ? instance.offered : canRelease(instance))) {
+      refuse('choreChanged');
+    }
+    saveInstance(work, { ...instance, offered: !wanted, claimed: wanted });
+    await replanChore(work, await work.need(Chores, instance.choreId));
   },
 };

@@ -29,7 +29,9 @@ function SpellRow({ spell }: { spell: AwaySpell }) {
   const end = useCall('endAway');
   const [asking, setAsking] = useState(false);
   const child = useChildren().data?.find(({ id }) => id === spell.childId);
-  const who = child?.displayName ?? t('chores.away.everyone');
+  const who = spell.childId
+    ? child?.displayName ?? ''
+    : t('chores.away.everyone');
   const title = `${who} · ${t(`chores.away.reasons.${spell.reason}`)}`;
   const dates = uniq([spell.firstDay, spell.lastDay])
     .map(day => formatRelativeDay(day, today))

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { canUndo, isDone } from '../../../domain/chores/states';
+import { canRelease, canUndo, isDone } from '../../../domain/chores/states';
 import { Amount } from '../../components/Amount';
 import { Button } from '../../components/Button';
 import { IconBadge } from '../../components/IconBadge';
@@ -13,6 +13,7 @@ import type { ShownInstance } from '../../store/withTicks';
 import { space } from '../../theme/scales';
 import { pictureOf } from './choreIcons';
 import { ChoreState } from './ChoreState';
+import { GiveJobBack } from './GiveJobBack';
 import { useRoomy } from './useRoomy';
 import { useTicks } from './useTicks';
 
@@ -55,6 +56,11 @@ export const ChoreRow = memo(({ instance, onNote }: TodayChoreProps) => {
           )}
         </Stack>
       </Row>
+      {canRelease(instance) && (
+        <Row wrap style={styles.actions}>
+          <GiveJobBack job={instance} />
+        </Row>
+      )}
       {canUndo(instance) && (
         <Row wrap gap="none" justify="flex-end" style={styles.actions}>
           <Button

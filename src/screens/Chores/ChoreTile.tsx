@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { canUndo, isDone } from '../../../domain/chores/states';
+import { canRelease, canUndo, isDone } from '../../../domain/chores/states';
 import { Amount } from '../../components/Amount';
 import { Card } from '../../components/Card';
 import { CheckMark } from '../../components/CheckMark';
@@ -15,6 +15,7 @@ import { radius, space, TOUCH_TARGET } from '../../theme/scales';
 import { pictureOf } from './choreIcons';
 import type { TodayChoreProps } from './ChoreRow';
 import { ChoreState } from './ChoreState';
+import { GiveJobBack } from './GiveJobBack';
 import { useTicks } from './useTicks';
 
 const SIGNS = {
@@ -81,6 +82,7 @@ export const ChoreTile = memo(({ instance, onNote }: TodayChoreProps) => {
           valueCents > 0 && <Amount cents={valueCents} variant="heading" />
         )}
       </Row>
+      {canRelease(instance) && <GiveJobBack job={instance} />}
     </Card>
   );
 });
