@@ -1,7 +1,18 @@
 import type { Parent } from './records/family';
 
-/** A lost number still signs the owner in while they have no other way into their family. */
-export const isLastWayIn = (
+/** Long enough for a carrier to have moved the number to a new SIM. */
+const OWNER_WAIT_DAYS = 7;
+
+/**
+ * For how long a number that is reported lost cannot sign in. An owner with no recovery code is
+ * never shut out for good, since a device that is listed as signed in may have been wiped.
+ */
+export function daysShutOut(
   { role, recovery }: Pick<Parent, 'role' | 'recovery'>,
-  signedInDevices: number,
-) => role === 'owner' && recovery !== 'saved' && signedInDevices === 0;
+  isSignedInSomewhere: boolean,
+): number {
+  if (role !== 'owner' || recovery === 'saved') {
+    return Infinity;
+  }
+  return isSignedInSomewhere ? OWNER_WAIT_DAYS : 0;
+}

@@ -43,7 +43,7 @@ export const Parents = familyCollection('parents', 'parents', {
   smsOptIn: z.boolean(),
   /** While the phone is lost, its number is asked nothing and can neither approve nor sign in. */
   phoneLostAt: instantField.nullable(),
-  /** The children whose cards were frozen when the phone was reported lost. */
+  /** The cards that were frozen when the phone was reported lost. */
   frozenWithPhone: z.array(z.string()),
   recovery: z.enum(['toOffer', 'none', 'saved']),
 });
@@ -67,7 +67,9 @@ export const Children = familyCollection('children', 'child', {
 });
 export type Child = RecordOf<typeof Children>;
 
-export const splitOf = (child: Child) => ({
+export const splitOf = (
+  child: Pick<Child, 'splitSave' | 'splitShare' | 'splitSpend'>,
+) => ({
   save: child.splitSave,
   share: child.splitShare,
   spend: child.splitSpend,

@@ -75,14 +75,19 @@ export async function checkGuess<Result>(
     const until = lockedUntil(stored, now);
     return until ? refuseLocked(until, now) : withFailure(stored, now);
   });
-  const result = await check();
+  const cleared = { ...counted, count: 0 };
+  const takeBack = () =>
+    changeCount(world, subject, stored => withoutFailure(stored ?? cleared));
+  // A right guess that is refused for another reason, or a fault of ours, must lock nobody out.
+  const result = await check().catch(async error => {
+    await takeBack();
+    throw error;
+  });
   if (result !== undefined) {
     // Siblings share devices, so one child's success must not wipe out another's guesses.
-    await changeCount(world, subject, stored =>
-      stored && subject[0] === 'device'
-        ? withoutFailure(stored)
-        : { ...counted, count: 0 },
-    );
+    await (subject[0] === 'device'
+      ? takeBack()
+      : changeCount(world, subject, () => cleared));
     return result;
   }
   const until = lockedUntil(counted, now);
@@ -90,7 +95,7 @@ export async function checkGuess<Result>(
     await onLock?.(until);
     refuseLocked(until, now);
   }
-  refuse(wrong.code, { count: MAX_FAILURES - counted.count }, wrong.field);
+  refuse(wrong.code, { triesLeft: MAX_FAILURES - counted.count }, wrong.field);
 }
 
 export const forgetFailures = (work: Work, subject: Subject) =>

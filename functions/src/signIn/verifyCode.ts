@@ -1,5 +1,6 @@
 import type { Invitation } from '../../../domain/calls/signIn';
-import { isLastWayIn } from '../../../domain/lostPhone';
+import { DAY } from '../../../domain/days';
+import { daysShutOut } from '../../../domain/lostPhone';
 import { devicesOf } from '../../../domain/queries/devices';
 import { invitesTo } from '../../../domain/queries/signIn';
 import type { Parent } from '../../../domain/records/family';
@@ -13,9 +14,14 @@ import { issueProof } from './proofs';
 import { issueToken, openParentSession } from './sessions';
 import { checkCodeGuess, spendCode } from './textedCodes';
 
-const maySignIn = async (reader: Reader, parent: Parent) =>
-  parent.phoneLostAt === null ||
-  isLastWayIn(parent, (await reader.list(devicesOf(parent.id))).length);
+async function maySignIn(reader: Reader, parent: Parent) {
+  if (parent.phoneLostAt === null) {
+    return true;
+  }
+  const devices = await reader.list(devicesOf(parent.id));
+  const days = daysShutOut(parent, devices.length > 0);
+  return reader.now >= parent.phoneLostAt + days * DAY;
+}
 
 async function invitationsTo(
   world: World,
