@@ -1,7 +1,8 @@
 import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { parseISO } from 'date-fns/parseISO';
 import { t } from 'i18next';
-import { addDays, daysBetween, type Day } from '../../domain/days';
+import { addDays, daysBetween, MINUTE, type Day } from '../../domain/days';
 
 // No zone changed its clocks on this day, so every time of day exists on it.
 const A_SUNDAY: Day = '2023-01-08';
@@ -48,3 +49,7 @@ export const weekdayName = (
 /** "8:00 AM" for `08:00`. */
 export const formatClockTime = (time: string): string =>
   format(parseISO(`${A_SUNDAY}T${time}`), 'h:mm a');
+
+/** "1 minute", "15 minutes" or "3 hours", never less than the real wait. */
+export const formatWait = (minutes: number): string =>
+  formatDistanceStrict(minutes * MINUTE, 0, { roundingMethod: 'ceil' });

@@ -1,7 +1,7 @@
 import i18n from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { formatMoney, type AreaKind } from '../../domain/money';
-import { formatClockTime, formatDay } from './dates';
+import { formatClockTime, formatDay, formatWait } from './dates';
 import { en } from './en';
 
 declare module 'i18next' {
@@ -23,6 +23,7 @@ const formatters = {
   money: formatMoney,
   day: formatDay,
   time: formatClockTime,
+  wait: formatWait,
   area: (area: AreaKind) => i18n.t(`common.areas.${area}`),
 };
 

@@ -1,3 +1,4 @@
+import { accountRoutes } from '../screens/Account/routes';
 import { activityRoutes } from '../screens/Activity/routes';
 import { cardRoutes } from '../screens/Card/routes';
 import { choresRoutes } from '../screens/Chores/routes';
@@ -17,6 +18,7 @@ export const routes: Routes<RootParams> = {
   ...signInRoutes,
   ...familyRoutes,
   ...devicesRoutes,
+  ...accountRoutes,
   ...householdRoutes,
   ...choresRoutes,
   ...paydayRoutes,

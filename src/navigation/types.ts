@@ -1,4 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { AccountParams } from '../screens/Account/routes';
 import type { ActivityParams } from '../screens/Activity/routes';
 import type { CardParams } from '../screens/Card/routes';
 import type { ChoresParams } from '../screens/Chores/routes';
@@ -15,6 +16,7 @@ import type { SpendParams } from '../screens/Spend/routes';
 export type RootParams = SignInParams &
   FamilyParams &
   DevicesParams &
+  AccountParams &
   HouseholdParams &
   ChoresParams &
   PaydayParams &

@@ -39,6 +39,10 @@ export const signOut =
   async (dispatch, getState, services) => {
     const session = getState().session.current;
     if (!session) {
+      // When a person gives up access, a refused listener can overtake the answer to their call.
+      if (!revoked) {
+        dispatch(signedOut({ revoked }));
+      }
       return;
     }
     stopListening(services);

@@ -1,3 +1,4 @@
+import account from './account.json';
 import activity from './activity.json';
 import card from './card.json';
 import chores from './chores.json';
@@ -14,6 +15,7 @@ import signIn from './signIn.json';
 import spend from './spend.json';
 
 const features = {
+  account,
   activity,
   card,
   chores,

@@ -5,6 +5,7 @@ import { useChild } from '../../hooks/useFamily';
 import { useSession } from '../../hooks/useSession';
 import { TodayChores } from '../Chores/TodayChores';
 import { BonusNotes } from '../Money/BonusNotes';
+import { SwitchChildButton } from '../SignIn/SwitchChildButton';
 import { Balances } from './Balances';
 import { Shortcuts, type Shortcut } from './Shortcuts';
 import { useGreeting } from './useGreeting';
@@ -20,7 +21,11 @@ export default function ChildHomeScreen() {
   const young = !!child && ageBandOn(child.birthDate, today) === '5-7';
   useNoticePermission();
   return (
-    <Screen greeting={useGreeting()} title={child?.displayName ?? ''}>
+    <Screen
+      greeting={useGreeting()}
+      title={child?.displayName ?? ''}
+      actions={<SwitchChildButton />}
+    >
       <Balances childId={childId} />
       <BonusNotes childId={childId} />
       <TodayChores childId={childId} pictures={young} />

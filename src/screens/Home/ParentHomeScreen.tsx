@@ -6,6 +6,8 @@ import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useChildren, useFamily } from '../../hooks/useFamily';
+import { AccountReminders } from '../Account/AccountReminders';
+import { DeviceLocks } from '../Devices/DeviceLocks';
 import { ChildCard } from './ChildCard';
 import { FamilyBalance } from './FamilyBalance';
 import { NoticesOffBanner } from './NoticesOffBanner';
@@ -37,6 +39,7 @@ export function ParentHomeScreen() {
       }
     >
       <NoticesOffBanner />
+      <DeviceLocks />
       <FamilyBalance />
       <Loaded live={children} rows={2}>
         {all => (
@@ -54,6 +57,7 @@ export function ParentHomeScreen() {
           </Section>
         )}
       </Loaded>
+      <AccountReminders />
     </Screen>
   );
 }

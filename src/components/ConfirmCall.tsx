@@ -1,0 +1,42 @@
+import type { ComponentProps } from 'react';
+import type { CallInput, CallName, CallResult } from '../../domain/calls';
+import { useCall } from '../hooks/useCall';
+import { ConfirmSheet } from './ConfirmSheet';
+
+interface Props<N extends CallName>
+  extends Omit<
+    ComponentProps<typeof ConfirmSheet>,
+    'visible' | 'onConfirm' | 'busy' | 'error'
+  > {
+  name: N;
+  input: CallInput<N>;
+  onDone?(result: CallResult<N>): void;
+}
+
+/** Asks before it makes one call. It closes when the call goes through, and shows why if not. */
+export function ConfirmCall<N extends CallName>({
+  name,
+  input,
+  onDone,
+  ...sheet
+}: Props<N>) {
+  const { run, busy, error } = useCall(name);
+
+  async function confirm() {
+    const outcome = await run(input);
+    if (outcome.ok) {
+      sheet.onClose();
+      onDone?.(outcome.result);
+    }
+  }
+
+  return (
+    <ConfirmSheet
+      {...sheet}
+      visible
+      busy={busy}
+      error={error}
+      onConfirm={confirm}
+    />
+  );
+}

@@ -1,0 +1,10 @@
+import type { FieldValues } from 'react-hook-form';
+import { TextField, type TextFieldProps } from './TextField';
+
+export function PhoneField<Values extends FieldValues, Output>(
+  props: TextFieldProps<Values, Output>,
+) {
+  return (
+    <TextField icon="cellphone" inputMode="tel" autoComplete="tel" {...props} />
+  );
+}

@@ -1,0 +1,70 @@
+import type { PropsWithChildren } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { MAX_AGE, MIN_AGE } from '../../../domain/children';
+import { Button, type ButtonProps } from '../../components/Button';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { AmountField } from '../../components/form/AmountField';
+import { DateField } from '../../components/form/DateField';
+import { DiscardGuard } from '../../components/form/DiscardGuard';
+import { FieldError } from '../../components/form/FieldError';
+import { PinField } from '../../components/form/PinField';
+import { TextField } from '../../components/form/TextField';
+import { Screen } from '../../components/Screen';
+import { useToday } from '../../hooks/useClock';
+import type { TypedChild } from './childSchemas';
+import { SplitField } from './SplitField';
+
+interface Props extends PropsWithChildren {
+  job: 'add' | 'edit';
+  error: string | undefined;
+  save: Pick<ButtonProps, 'busy' | 'onPress'>;
+}
+
+/** What adding and editing a child have in common. The form is long, so its foot says when a field is at fault. */
+export function ChildFields({ job, error, save, children }: Props) {
+  const { t } = useTranslation();
+  const { control, formState } = useFormContext<TypedChild>();
+  const atFault = Object.keys(formState.errors).some(name => name !== 'root');
+  const footer = (
+    <>
+      <ErrorBanner text={error} />
+      <FieldError text={atFault ? t('family.child.atFault') : undefined} />
+      <Button label={t(`family.child.${job}.submit`)} {...save} />
+    </>
+  );
+  return (
+    <Screen title={t(`family.child.${job}.title`)} footer={footer}>
+      <TextField
+        control={control}
+        name="displayName"
+        icon="emoticon-happy-outline"
+        autoCapitalize="words"
+        autoComplete="off"
+        label={t('family.child.name')}
+      />
+      <DateField
+        control={control}
+        name="birthDate"
+        max={useToday()}
+        label={t('family.child.birthDate')}
+        hint={t('family.child.birthDateHint', { min: MIN_AGE, max: MAX_AGE })}
+      />
+      <PinField
+        control={control}
+        name="pin"
+        label={t(`family.child.${job}.pin`)}
+        hint={t(`family.child.${job}.pinHint`)}
+      />
+      <AmountField
+        control={control}
+        name="allowanceCents"
+        label={t('family.child.allowance')}
+        hint={t('family.child.allowanceHint')}
+      />
+      <SplitField control={control} />
+      {children}
+      <DiscardGuard control={control} />
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { plainAmount } from '../../../domain/money';
+import type { Child } from '../../../domain/records/family';
+import { Button } from '../../components/Button';
+import { TextField } from '../../components/form/TextField';
+import { useToast } from '../../components/Toast';
+import { useCall } from '../../hooks/useCall';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { ChildFields } from './ChildFields';
+import { editedChildSchema } from './childSchemas';
+
+export function EditChild({ child }: { child: Child }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const childId = child.id;
+  const { run, busy } = useCall('updateChild');
+  const form = useSchemaForm(editedChildSchema, {
+    displayName: child.displayName,
+    birthDate: child.birthDate,
+    pin: '',
+    allowanceCents: plainAmount(child.allowanceCents),
+    split: {
+      splitSave: String(child.splitSave),
+      splitShare: String(child.splitShare),
+      splitSpend: String(child.splitSpend),
+    },
+    interestBasisPoints: String(child.interestBasisPoints / 100),
+  });
+  const onPress = form.submit(
+    ({ split, ...details }) => run({ ...details, ...split, childId }),
+    () => {
+      toast.show(t('family.child.edit.saved'));
+      navigation.goBack();
+    },
+  );
+  return (
+    <FormProvider {...form}>
+      <ChildFields job="edit" error={form.error} save={{ busy, onPress }}>
+        <TextField
+          control={form.control}
+          name="interestBasisPoints"
+          icon="percent"
+          inputMode="decimal"
+          label={t('family.child.interest')}
+          hint={t('family.child.interestHint')}
+        />
+        <Button
+          variant="quiet"
+          tone="red"
+          icon="account-remove"
+          label={t('family.child.delete', { name: child.displayName })}
+          onPress={() => navigation.navigate('DeleteChild', { childId })}
+        />
+      </ChildFields>
+    </FormProvider>
+  );
+}

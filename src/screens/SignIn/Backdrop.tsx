@@ -1,0 +1,20 @@
+import { StyleSheet, View } from 'react-native';
+import { makeStyles } from '../../theme/makeStyles';
+import { circle } from '../../theme/scales';
+
+export function Backdrop() {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.clip]}>
+      <View style={[styles.bubble, styles.high]} />
+      <View style={[styles.bubble, styles.low]} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ tones }) => ({
+  clip: { overflow: 'hidden' },
+  bubble: { ...circle(420), position: 'absolute', opacity: 0.8 },
+  high: { top: -210, right: -190, backgroundColor: tones.primary.tint },
+  low: { bottom: -190, left: -220, backgroundColor: tones.emerald.tint },
+}));
