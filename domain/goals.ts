@@ -1,6 +1,9 @@
-import { clamp, range, sortBy } from 'es-toolkit';
+import { clamp, mean, range, sortBy } from 'es-toolkit';
 import * as z from 'zod';
 import { amountField, textField, typedAmount } from './fields';
+import { splitPay } from './money';
+import { weeklyInterest } from './payday/interest';
+import { splitOf, type Child } from './records/family';
 import type { Goal } from './records/goals';
 
 // A child writes goals directly, so firestore.rules holds the same limits.
@@ -51,4 +54,28 @@ export function goalProgress(
     neededCents += goal.targetCents;
     return { goal, savedCents, neededCents, reached: saveCents >= neededCents };
   });
+}
+
+/** How many of the latest pay slips say what a child's chores usually bring. */
+export const USUAL_PAY_SLIPS = 4;
+/** Two years. */
+export const MAX_PAYDAYS_AHEAD = 104;
+
+/** A week's allowance and chore pay. Bonuses are left out, since nobody can count on one. */
+export const usualPay = (child: Child, choreWeeks: readonly number[]) =>
+  child.allowanceCents + Math.floor(mean(choreWeeks) || 0);
+
+/** The paydays until Save holds `neededCents`, or undefined if that is too far off to say. */
+export function paydaysUntil(
+  neededCents: number,
+  child: Child,
+  { saveCents, payCents }: { saveCents: number; payCents: number },
+) {
+  for (let paydays = 0; paydays <= MAX_PAYDAYS_AHEAD; paydays++) {
+    if (saveCents >= neededCents) {
+      return paydays;
+    }
+    const interest = weeklyInterest(saveCents, child.interestBasisPoints);
+    saveCents += splitPay(payCents + interest, splitOf(child)).save;
+  }
 }

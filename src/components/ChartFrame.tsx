@@ -13,6 +13,8 @@ export interface ChartProps {
   /** Oldest first. Labels may repeat; those that don't fit the axis are left out. */
   points: readonly { label: string; cents: number }[];
   tone?: Tone;
+  /** Labels the axis of a chart that counts something other than money. */
+  formatValue?(value: number): string;
 }
 
 interface Plot {
@@ -27,11 +29,15 @@ interface Plot {
   formatYLabel(cents: number): string;
 }
 
+const shortMoney = (cents: number) =>
+  formatMoney(Math.round(cents)).replace(/\.00$/, '');
+
 /** Measures the room for a chart, and gives it the app's colours, font and money labels. */
 export function ChartFrame({
   summary,
   points,
   tone = 'primary',
+  formatValue = shortMoney,
   children,
 }: ChartProps & { children(plot: Plot): ReactNode }) {
   const { colors, tones, fonts } = useAppTheme();
@@ -57,7 +63,7 @@ export function ChartFrame({
     legend: false,
     showHorizontalGridLines: true,
     formatXLabel: position => points[Number(position)]?.label ?? '',
-    formatYLabel: cents => formatMoney(Math.round(cents)).replace(/\.00$/, ''),
+    formatYLabel: formatValue,
   };
   return (
     <View

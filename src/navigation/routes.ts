@@ -9,6 +9,7 @@ import { homeRoutes } from '../screens/Home/routes';
 import { householdRoutes } from '../screens/Household/routes';
 import { moneyRoutes } from '../screens/Money/routes';
 import { paydayRoutes } from '../screens/Payday/routes';
+import { reportRoutes } from '../screens/Report/routes';
 import { signInRoutes } from '../screens/SignIn/routes';
 import { spendRoutes } from '../screens/Spend/routes';
 import type { Routes } from './route';
@@ -28,4 +29,5 @@ export const routes: Routes<RootParams> = {
   ...cardRoutes,
   ...homeRoutes,
   ...goalsRoutes,
+  ...reportRoutes,
 };

@@ -10,6 +10,7 @@ import type { HomeParams } from '../screens/Home/routes';
 import type { HouseholdParams } from '../screens/Household/routes';
 import type { MoneyParams } from '../screens/Money/routes';
 import type { PaydayParams } from '../screens/Payday/routes';
+import type { ReportParams } from '../screens/Report/routes';
 import type { SignInParams } from '../screens/SignIn/routes';
 import type { SpendParams } from '../screens/Spend/routes';
 
@@ -25,7 +26,8 @@ export type RootParams = SignInParams &
   SpendParams &
   CardParams &
   HomeParams &
-  GoalsParams;
+  GoalsParams &
+  ReportParams;
 
 export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<
   RootParams,

@@ -11,6 +11,7 @@ import household from './household.json';
 import money from './money.json';
 import notices from './notices.json';
 import payday from './payday.json';
+import report from './report.json';
 import signIn from './signIn.json';
 import spend from './spend.json';
 
@@ -28,6 +29,7 @@ const features = {
   money,
   notices,
   payday,
+  report,
   signIn,
   spend,
 };

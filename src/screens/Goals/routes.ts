@@ -2,7 +2,10 @@ import type { Routes } from '../../navigation/route';
 
 export type GoalsParams = {
   Goals: { childId: string };
-  Report: { childId: string };
+  GoalForm: { goalId?: string };
 };
 
-export const goalsRoutes: Routes<GoalsParams> = {};
+export const goalsRoutes: Routes<GoalsParams> = {
+  Goals: { for: ['parent', 'child'], load: () => import('./GoalsScreen') },
+  GoalForm: { for: ['child'], load: () => import('./GoalFormScreen') },
+};
