@@ -1,4 +1,4 @@
-import { remove } from 'es-toolkit';
+import { mapValues, remove } from 'es-toolkit';
 import type { PushMessage } from '../../domain/notices';
 import type { LocalNotice, Notifier } from '../../src/services/platform';
 import { clock } from './clock';
@@ -29,8 +29,7 @@ clock.watch(() =>
   remove(reminders, ({ at }) => at <= clock.now()).forEach(show),
 );
 
-/** Notices are allowed, unless the page was opened with `?notifications=denied`. */
-export const notifier: Notifier = {
+const working: Notifier = {
   requestPermission: isAllowed,
   async openSettings() {
     await storage.removeItem(PERMISSION_KEY);
@@ -46,3 +45,10 @@ export const notifier: Notifier = {
     return () => openHandlers.delete(handler);
   },
 };
+
+const broken = mapValues(working, () => () => {
+  throw new Error('The notifier is broken');
+});
+
+/** Notices are allowed, unless the page was opened with `?notifications=denied` or `=broken`. */
+export const notifier: Notifier = answer === 'broken' ? broken : working;

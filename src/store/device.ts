@@ -6,6 +6,8 @@ import { pairingSchema } from '../../domain/session';
 export const deviceSchema = z.object({
   appearance: z.enum(['system', 'light', 'dark']),
   pairing: pairingSchema.nullable(),
+  /** Who last put each of Parent Home's hints away. */
+  dismissedBy: z.record(z.string(), z.string()).optional(),
 });
 type DeviceState = z.infer<typeof deviceSchema>;
 

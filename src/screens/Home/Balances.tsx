@@ -3,12 +3,19 @@ import { AREA_KINDS } from '../../../domain/money';
 import { AreaTiles } from '../../components/AreaTiles';
 import { Loaded } from '../../components/Loaded';
 import { useAreas } from '../../hooks/useBalances';
+import { CoinJars } from './CoinJars';
 
-export function Balances({ childId }: { childId: string }) {
+interface Props {
+  childId: string;
+  pictures?: boolean;
+}
+
+export function Balances({ childId, pictures }: Props) {
+  const Tiles = pictures ? CoinJars : AreaTiles;
   return (
     <Loaded live={useAreas(childId)} rows={1}>
       {areas => (
-        <AreaTiles
+        <Tiles
           balances={mapValues(areas, area => area.balanceCents)}
           pending={AREA_KINDS.filter(kind => areas[kind].pending)}
         />

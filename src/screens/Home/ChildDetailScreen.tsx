@@ -1,24 +1,24 @@
 import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { useChild } from '../../hooks/useFamily';
 import type { ScreenProps } from '../../navigation/types';
 import { RecentActivity } from '../Activity/RecentActivity';
+import { CardSummary } from '../Card/CardSummary';
 import { WeekChart } from '../Chores/WeekChart';
 import { Balances } from './Balances';
+import { EarningsCard } from './EarningsCard';
 import { Shortcuts, type Shortcut } from './Shortcuts';
 
-const EVERYDAY: Shortcut[] = [
-  'Bonus',
-  'MoveMoney',
+const MONEY: Shortcut[] = ['Bonus', 'MoveMoney', 'CashOut', 'Wallet'];
+const MORE: Shortcut[] = [
   'ChoreLibrary',
-  'CashOut',
-  'Wallet',
+  'AwayDays',
+  'PairDevice',
   'Goals',
   'PaySlips',
   'Report',
-  'AwayDays',
-  'PairDevice',
 ];
 
 export default function ChildDetailScreen({
@@ -27,7 +27,19 @@ export default function ChildDetailScreen({
 }: ScreenProps<'ChildDetail'>) {
   const { t } = useTranslation();
   const { childId } = route.params;
-  const name = useChild(childId).data?.displayName ?? '';
+  const child = useChild(childId).data;
+  if (child === null) {
+    return (
+      <Screen title={t('home.detail.gone.header')}>
+        <EmptyState
+          icon="account-off"
+          tone="neutral"
+          title={t('home.detail.gone.title')}
+        />
+      </Screen>
+    );
+  }
+  const name = child?.displayName ?? '';
   return (
     <Screen
       title={name}
@@ -40,8 +52,11 @@ export default function ChildDetailScreen({
       }
     >
       <Balances childId={childId} />
-      <Shortcuts childId={childId} screens={EVERYDAY} />
+      <Shortcuts childId={childId} screens={MONEY} />
+      <EarningsCard childId={childId} />
       <WeekChart childId={childId} />
+      <Shortcuts childId={childId} screens={MORE} />
+      <CardSummary childId={childId} />
       <RecentActivity childId={childId} />
     </Screen>
   );

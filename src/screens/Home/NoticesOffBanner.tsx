@@ -1,15 +1,15 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { useAppDispatch } from '../../hooks/useStore';
 import { openNoticeSettings } from '../../store/notices';
+import { useDismissal } from './useDismissal';
 import { useNoticePermission } from './useNoticePermission';
 
 export function NoticesOffBanner() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { denied } = useNoticePermission();
-  const [dismissed, setDismissed] = useState(false);
+  const { dismissed, dismiss } = useDismissal('noticesOff');
   if (!denied || dismissed) {
     return null;
   }
@@ -22,7 +22,7 @@ export function NoticesOffBanner() {
         label: t('notices.off.turnOn'),
         onPress: () => dispatch(openNoticeSettings()),
       }}
-      onDismiss={() => setDismissed(true)}
+      onDismiss={dismiss}
     />
   );
 }

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { Loaded } from '../../components/Loaded';
@@ -10,22 +9,17 @@ import { AccountReminders } from '../Account/AccountReminders';
 import { DeviceLocks } from '../Devices/DeviceLocks';
 import { ChildCard } from './ChildCard';
 import { FamilyBalance } from './FamilyBalance';
+import { FirstSteps } from './FirstSteps';
 import { NoticesOffBanner } from './NoticesOffBanner';
+import { useFirstChildPrompt } from './useFirstChildPrompt';
 import { useGreeting } from './useGreeting';
+import { WaitingCard } from './WaitingCard';
 
 export function ParentHomeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const children = useChildren();
-  const addChild = () => navigation.navigate('ChildForm', {});
-  const prompted = useRef(false);
-  const count = children.data?.length;
-  useEffect(() => {
-    if (count === 0 && !prompted.current) {
-      navigation.navigate('ChildForm', {});
-    }
-    prompted.current ||= count !== undefined;
-  }, [count, navigation]);
+  const prompted = useFirstChildPrompt();
   return (
     <Screen
       greeting={useGreeting()}
@@ -38,24 +32,28 @@ export function ParentHomeScreen() {
         />
       }
     >
-      <NoticesOffBanner />
       <DeviceLocks />
+      {prompted && <NoticesOffBanner />}
       <FamilyBalance />
+      <WaitingCard />
+      <FirstSteps />
       <Loaded live={children} rows={2}>
-        {all => (
-          <Section
-            title={t('home.children.title')}
-            action={{
-              icon: 'plus',
-              label: t('home.children.add'),
-              onPress: addChild,
-            }}
-          >
-            {all.map(child => (
-              <ChildCard key={child.id} child={child} />
-            ))}
-          </Section>
-        )}
+        {all =>
+          all.length > 0 && (
+            <Section
+              title={t('home.children.title')}
+              action={{
+                icon: 'plus',
+                label: t('home.children.add'),
+                onPress: () => navigation.navigate('ChildForm', {}),
+              }}
+            >
+              {all.map(child => (
+                <ChildCard key={child.id} child={child} />
+              ))}
+            </Section>
+          )
+        }
       </Loaded>
       <AccountReminders />
     </Screen>

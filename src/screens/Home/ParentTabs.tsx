@@ -10,6 +10,7 @@ import { lazyScreen } from '../../navigation/lazyScreen';
 import { ParentHomeScreen } from './ParentHomeScreen';
 import { QuickActionsSheet } from './QuickActionsSheet';
 import type { ParentTabParams } from './routes';
+import { useWaiting } from './useWaiting';
 
 const Tabs = createBottomTabNavigator<ParentTabParams>();
 
@@ -40,6 +41,7 @@ const tabBar = (props: BottomTabBarProps) => <ParentTabBar {...props} />;
 
 export default function ParentTabs() {
   const { t } = useTranslation();
+  const waiting = useWaiting();
   return (
     <Tabs.Navigator tabBar={tabBar} screenOptions={{ headerShown: false }}>
       <Tabs.Screen
@@ -58,6 +60,7 @@ export default function ParentTabs() {
         options={{
           title: t('home.tabs.approvals'),
           tabBarIcon: tabIcon('check-decagram'),
+          tabBarBadge: waiting?.total,
         }}
       />
       <Tabs.Screen

@@ -67,7 +67,7 @@ export function Shortcuts({ childId, screens, large }: Props) {
               }
               style={[
                 styles.cell,
-                large && styles.third,
+                screens.length % 3 === 0 && styles.third,
                 crowded && styles.half,
               ]}
             >

@@ -15,7 +15,7 @@ import {
 import type { SignIn } from '../../../domain/session';
 
 interface DeviceOptions extends BrowserContextOptions {
-  notifications?: 'denied';
+  notifications?: 'denied' | 'broken';
   token?: string;
 }
 
@@ -71,9 +71,12 @@ export const test = base.extend<Fixtures, { sharedDriver: RemoteDriver }>({
       const context = await browser.newContext(options);
       contexts.push(context);
       const page = await context.newPage();
-      page.on('pageerror', error =>
-        errors.push(`${device}: ${error.stack || error}`),
-      );
+      page.on('pageerror', error => {
+        // The app reports a notifier that the test has broken, as it should.
+        if (error.message !== 'The notifier is broken') {
+          errors.push(`${device}: ${error.stack || error}`);
+        }
+      });
       const query = new URLSearchParams({
         device,
         clockOffset: String(clockOffset()),
