@@ -1,6 +1,7 @@
 // Only the server imports this file: on Hermes, @date-fns/tz needs Intl polyfills.
 import { tzOffset } from '@date-fns/tz';
-import { addDays, DAY, instantOf, MINUTE, type Day } from './days';
+import { DAY, MINUTE, type Day } from './days';
+import { timesOf } from './payday/times';
 
 /** No zone changes its clocks twice within this. */
 const SCAN_STEP = 7 * DAY;
@@ -34,10 +35,10 @@ export function paydayTimes(
   textTime: string,
 ) {
   const friday = Date.parse(weekEnding);
-  const offsets = utcOffsetsOf(timezone, friday - 3 * DAY, friday + 3 * DAY);
-  return {
-    textAt: instantOf(offsets, addDays(weekEnding, -1), textTime),
-    postAt: instantOf(offsets, weekEnding, '00:00'),
-    expiresAt: instantOf(offsets, addDays(weekEnding, 1), '00:00'),
-  };
+  const utcOffsets = utcOffsetsOf(timezone, friday - 3 * DAY, friday + 3 * DAY);
+  const { textAt, postAt, expiresAt } = timesOf(
+    { utcOffsets, textTime },
+    weekEnding,
+  );
+  return { textAt, postAt, expiresAt };
 }

@@ -4,7 +4,7 @@ import { paydaySeen } from '../../domain/payday/state';
 import { Families } from '../../domain/records/family';
 import { Paydays, type Payday } from '../../domain/records/payday';
 import type { SignIn } from '../../domain/session';
-import { timesOf } from '../../functions/src/payday/times';
+import { timesOf } from '../../domain/payday/times';
 import type { Driver } from './driver';
 
 interface Household {

@@ -36,6 +36,7 @@ export const paydayCalls = defineCalls({
     result: returns(),
     refusals: [...STALE, 'paydayPaid'],
   },
+  /** For one that is cancelled or still pending, so that it undoes nobody's decision. */
   rebuildPayday: {
     roles: PARENTS,
     input: z.strictObject({

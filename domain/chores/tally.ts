@@ -3,7 +3,7 @@ import { sumCents } from '../money';
 import type { Chore, ChoreInstance } from '../records/chores';
 import { isDone, paydayOf } from './states';
 
-export const valueOf = (instances: readonly ChoreInstance[]) =>
+export const valueOf = (instances: readonly { valueCents: number }[]) =>
   sumCents(instances.map(({ valueCents }) => valueCents));
 
 /** What repeating chores pay in a week to a child who does every one of them. */

@@ -1,5 +1,7 @@
-import { sumBy } from 'es-toolkit';
-import type { Day } from '../days';
+import { sumBy, uniqBy } from 'es-toolkit';
+import { valueOf } from '../chores/tally';
+import { addDays, type Day } from '../days';
+import type { ChoreInstance } from '../records/chores';
 import type { FamilyFunds } from '../records/ledger';
 import type { Payday } from '../records/payday';
 import { topUpFor } from './funding';
@@ -10,7 +12,7 @@ import { isComing } from './state';
 export const expectedTotal = (weekEnding: Day, earnings: Earnings) =>
   sumBy(
     paydayLines(weekEnding, earnings),
-    line => line.totalCents + sumBy(line.waiting, chore => chore.valueCents),
+    line => line.totalCents + valueOf(line.waiting),
   );
 
 /** The top-up that pays the paydays already on their way, and then one of `nextCents`. */
@@ -20,39 +22,51 @@ export const shortfallBefore = (
   funds: FamilyFunds,
 ) => topUpFor(totalOf(open.filter(isComing)) + nextCents, funds);
 
-export interface Outlook {
-  funds: FamilyFunds;
-  open: Payday[];
-  /** The next payday to be built, so far. */
-  nextCents: number;
-  /** A week in which every chore gets done. */
-  fullWeekCents: number;
+/** An open job is offered to several children, and paid to one. */
+const costBetween = (first: Day, last: Day, planned: ChoreInstance[]) =>
+  valueOf(
+    uniqBy(
+      planned.filter(({ dueDate }) => dueDate >= first && dueDate <= last),
+      ({ id, offered, choreId, dueDate }) =>
+        offered ? `${choreId} ${dueDate}` : id,
+    ),
+  );
+
+/** What the next payday, and each one after it, will cost if every planned chore gets done. */
+export function comingCosts(
+  { today, nextBuild }: { today: Day; nextBuild: Day },
+  earnings: Earnings,
+  planned: ChoreInstance[],
+) {
+  const toDo = planned.filter(({ status }) => status === 'open');
+  const wednesday = addDays(nextBuild, -2);
+  const fixedCents = sumBy(
+    paydayLines(nextBuild, earnings),
+    line => line.allowanceCents + line.interestCents,
+  );
+  return {
+    nextCents:
+      expectedTotal(nextBuild, earnings) + costBetween(today, wednesday, toDo),
+    weeklyCents:
+      fixedCents + costBetween(addDays(today, 1), addDays(today, 7), planned),
+  };
 }
 
-export type Forecast =
-  | { kind: 'short'; shortCents: number; alreadyBuilt: boolean }
-  | { kind: 'covers'; paydays: number }
-  | { kind: 'nothingToPay' };
-
-/** How far the family balance reaches. */
-export function forecast({
-  funds,
-  open,
-  nextCents,
-  fullWeekCents,
-}: Outlook): Forecast {
-  const coming = open.filter(isComing);
-  const alreadyBuilt = coming.length > 0;
-  const shortCents = shortfallBefore(alreadyBuilt ? 0 : nextCents, open, funds);
-  if (shortCents > 0) {
-    return { kind: 'short', shortCents, alreadyBuilt };
-  }
-  const firstWeek = Math.max(nextCents, fullWeekCents);
-  if (firstWeek === 0 && !alreadyBuilt) {
-    return { kind: 'nothingToPay' };
-  }
-  const left = funds.balanceCents - totalOf(coming) - firstWeek;
-  const laterWeeks = fullWeekCents > 0 ? Math.floor(left / fullWeekCents) : 0;
-  const unbuilt = left >= 0 && firstWeek > 0 ? 1 + laterWeeks : 0;
-  return { kind: 'covers', paydays: coming.length + unbuilt };
+/** How many paydays the family balance covers, or how short it is of the first. */
+export function forecast(
+  { nextCents, weeklyCents }: ReturnType<typeof comingCosts>,
+  open: Payday[],
+  funds: FamilyFunds,
+) {
+  const built = open.filter(isComing);
+  const isBuilt = built.length > 0;
+  const shortCents = shortfallBefore(isBuilt ? 0 : nextCents, open, funds);
+  const left = funds.balanceCents - totalOf(built) - nextCents;
+  const later = weeklyCents > 0 ? Math.floor(left / weeklyCents) : 0;
+  const unbuilt = left < 0 ? 0 : Number(nextCents > 0) + later;
+  return {
+    shortCents,
+    isBuilt,
+    paydays: shortCents > 0 ? 0 : built.length + unbuilt,
+  };
 }

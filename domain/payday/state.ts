@@ -18,3 +18,17 @@ export const paydaySeen = ({ id, revision }: Payday) => ({
   paydayId: id,
   revision,
 });
+
+/** Where an approval takes a payday. */
+export function outcomeOfApproval(
+  { totalCents }: Payday,
+  balanceCents: number,
+  isDue: boolean,
+): Pick<Payday, 'status' | 'heldReason'> {
+  return balanceCents < totalCents
+    ? { status: 'held', heldReason: 'unfunded' }
+    : { status: isDue ? 'paid' : 'approved', heldReason: null };
+}
+
+export const waitsForParent = ({ status }: Payday) =>
+  status === 'pending' || status === 'held';

@@ -1,6 +1,6 @@
 import type { Day } from '../days';
 import { select } from '../query';
-import { Instances } from '../records/chores';
+import { Charts, Instances } from '../records/chores';
 import { Areas } from '../records/ledger';
 import { Bonuses } from '../records/money';
 import { PaydayLines, Paydays } from '../records/payday';
@@ -41,9 +41,6 @@ export const paydaysCancelledBefore = (nextBuild: Day) =>
     limit: MAX_OPEN_PAYDAYS,
   });
 
-export const recentPaydays = (limit: number) =>
-  select(Paydays, { orderBy: [['weekEnding', 'desc']], limit });
-
 export const linesOfPayday = (paydayId: string) =>
   select(PaydayLines, {
     where: [['paydayId', '==', paydayId]],
@@ -57,6 +54,13 @@ export const paySlipsOf = (childId: string, limit: number) =>
     orderBy: [['paydayId', 'desc']],
     limit,
   });
+
+export const PAY_SLIPS_A_PAGE = 12;
+
+export const paySlipsBefore = (childId: string, paydayId: Day) => ({
+  ...paySlipsOf(childId, PAY_SLIPS_A_PAGE),
+  startAfter: [paydayId],
+});
 
 /** A query, because the rules refuse a child a record that does not exist. */
 export const paySlip = (childId: string, paydayId: string) =>
@@ -90,3 +94,10 @@ export const bonusesOfPayday = (paydayId: string | null) =>
 
 export const saveAreas = () =>
   select(Areas, { where: [['kind', '==', 'save']], limit: 2 * MAX_CHILDREN });
+
+/** Every child's, from one week to the last that is planned. */
+export const chartsFrom = (weekEnding: Day) =>
+  select(Charts, {
+    where: [['weekEnding', '>=', weekEnding]],
+    limit: 3 * MAX_CHILDREN,
+  });

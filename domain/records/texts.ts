@@ -21,6 +21,7 @@ export const SmsPrompts = familyCollection('smsPrompts', 'parents', {
   replyText: z.string().nullable(),
   /** Null while it is open. `expired` means that it closed without this parent's answer. */
   result: z.enum(['approved', 'declined', 'expired']).nullable(),
+  purgeAt: instantField,
 });
 export type SmsPrompt = RecordOf<typeof SmsPrompts>;
 

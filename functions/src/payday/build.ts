@@ -1,6 +1,7 @@
 import { pick } from 'es-toolkit';
 import type { Day } from '../../../domain/days';
 import { paydayLines, totalOf } from '../../../domain/payday/lines';
+import { timesOf } from '../../../domain/payday/times';
 import type { Family } from '../../../domain/records/family';
 import {
   PaydayLines,
@@ -10,9 +11,8 @@ import {
 import type { Work } from '../core/work';
 import { notifyParents } from '../notices/notify';
 import { askAboutPayday, readAudience } from './ask';
-import { markEarnings, readEarnings } from './earnings';
+import { markEarnings, readEarnings, type Payable } from './earnings';
 import { hold } from './hold';
-import { timesOf } from './times';
 
 /** Freezes what each child has earned and asks the parents. A total of zero makes no payday. */
 export async function buildPayday(
@@ -20,11 +20,15 @@ export async function buildPayday(
   family: Family,
   weekEnding: Day,
   revision: number,
+  /** What this transaction has freed, which its queries do not see. */
+  freed: Payable = { approved: [], bonuses: [] },
 ): Promise<Payday | undefined> {
   const [earnings, audience] = await Promise.all([
     readEarnings(work, family),
     readAudience(work),
   ]);
+  earnings.approved.push(...freed.approved);
+  earnings.bonuses.push(...freed.bonuses);
   const everyLine = paydayLines(weekEnding, earnings);
   const isTaken = ({ childId }: { childId: string }) =>
     everyLine.some(line => line.childId === childId);

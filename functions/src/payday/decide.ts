@@ -92,6 +92,7 @@ export async function expire(work: Work, payday: Payday) {
   return hold(work, payday, 'unanswered');
 }
 
+/** Gives the chores and bonuses that it frees. */
 export async function cancel(
   { work, actor, family }: TransactionScope,
   payday: Payday,
@@ -116,4 +117,5 @@ export async function cancel(
     reason: '',
     cancelledBefore: family.nextBuild,
   });
+  return { approved, bonuses };
 }

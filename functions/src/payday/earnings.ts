@@ -12,6 +12,8 @@ import { saveInstance } from '../chores/saveInstance';
 import type { Reader } from '../core/reader';
 import type { Work } from '../core/work';
 
+export type Payable = Pick<Earnings, 'approved' | 'bonuses'>;
+
 export async function readEarnings(
   reader: Reader,
   family: Family,
@@ -29,7 +31,7 @@ export async function readEarnings(
 /** Gives chores and bonuses to a payday or, with null, frees them for another. */
 export function markEarnings(
   work: Work,
-  { approved, bonuses }: Pick<Earnings, 'approved' | 'bonuses'>,
+  { approved, bonuses }: Payable,
   paydayId: string | null,
 ) {
   approved.forEach(instance => saveInstance(work, { ...instance, paydayId }));

@@ -1,5 +1,6 @@
 import { pick } from 'es-toolkit';
 import type { paydayCalls } from '../../../domain/calls/payday';
+import { isUnopened } from '../../../domain/payday/slips';
 import { ref } from '../../../domain/query';
 import { Children } from '../../../domain/records/family';
 import { lineId, PaydayLines, Paydays } from '../../../domain/records/payday';
@@ -43,8 +44,9 @@ export const payday: Feature<typeof paydayCalls> = {
     },
     cancelPayday: {
       needs,
-      transact: async (scope, seen) =>
-        cancel(scope, await unpaidPaydayAsSeen(scope.work, seen)),
+      async transact(scope, seen) {
+        await cancel(scope, await unpaidPaydayAsSeen(scope.work, seen));
+      },
     },
     rebuildPayday: { needs, transact: rebuild },
     setInterest: {
@@ -55,7 +57,7 @@ export const payday: Feature<typeof paydayCalls> = {
     openPaySlip: {
       async transact({ work, actor }, { paydayId }) {
         const line = await work.need(PaydayLines, lineId(paydayId, actor.id));
-        if (line.paidAt !== null && line.openedAt === null) {
+        if (isUnopened(line)) {
           work.put(PaydayLines, { ...line, openedAt: work.now });
         }
       },

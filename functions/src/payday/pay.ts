@@ -1,4 +1,6 @@
 import { AREA_KINDS } from '../../../domain/money';
+import { outcomeOfApproval } from '../../../domain/payday/state';
+import { timesOf } from '../../../domain/payday/times';
 import { Families } from '../../../domain/records/family';
 import { Bonuses } from '../../../domain/records/money';
 import {
@@ -13,7 +15,6 @@ import { post } from '../ledger/post';
 import { notifyChild } from '../notices/notify';
 import { wake } from '../schedule/wake';
 import { hold } from './hold';
-import { timesOf } from './times';
 
 async function payEveryChild(work: Work, payday: Payday) {
   for (const { childId, totalCents, parts } of payday.shares) {
@@ -56,12 +57,13 @@ export async function goAhead(work: Work, payday: Payday): Promise<Payday> {
       AREA_KINDS.map(kind => areaBalance(work, childId, kind)),
     ),
   ]);
-  if (funds.balanceCents < payday.totalCents) {
-    return hold(work, payday, 'unfunded');
+  const outcome = outcomeOfApproval(payday, funds.balanceCents, isDue);
+  if (outcome.heldReason) {
+    return hold(work, payday, outcome.heldReason);
   }
-  if (isDue) {
+  if (outcome.status === 'paid') {
     return payEveryChild(work, payday);
   }
   wake(work);
-  return work.put(Paydays, { ...payday, status: 'approved', heldReason: null });
+  return work.put(Paydays, { ...payday, ...outcome });
 }

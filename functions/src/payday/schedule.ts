@@ -1,5 +1,6 @@
 import { compact, unionBy } from 'es-toolkit';
 import { addDays, MINUTE } from '../../../domain/days';
+import { timesOf } from '../../../domain/payday/times';
 import { runningPaydays } from '../../../domain/queries/payday';
 import { Families, type Family } from '../../../domain/records/family';
 import {
@@ -17,7 +18,6 @@ import { expire } from './decide';
 import { textAboutHold } from './hold';
 import { goAhead } from './pay';
 import { remind } from './remind';
-import { timesOf } from './times';
 
 const RETRY_AFTER = MINUTE;
 

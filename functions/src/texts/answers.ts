@@ -1,11 +1,11 @@
 import { isComing } from '../../../domain/payday/state';
+import { timesOf } from '../../../domain/payday/times';
 import { Paydays } from '../../../domain/records/payday';
 import { Requests, type Request } from '../../../domain/records/requests';
 import type { SmsPrompt } from '../../../domain/records/texts';
 import { textOf } from '../../../domain/texts/format';
 import { approve, decline, expire } from '../payday/decide';
 import { standingOf } from '../payday/standing';
-import { timesOf } from '../payday/times';
 import { decideRequest } from '../requests/decide';
 import type { Sender } from './sender';
 import { whatIsOpen } from './whatIsOpen';

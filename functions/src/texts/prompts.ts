@@ -1,3 +1,4 @@
+import { DAY } from '../../../domain/days';
 import { openPromptsTo } from '../../../domain/queries/texts';
 import type { Query } from '../../../domain/query';
 import {
@@ -12,6 +13,8 @@ import type { Work } from '../core/work';
 
 /** Two digits from the start, so that "YES 11" does not read as an item of a list. */
 const BEFORE_FIRST_NUMBER = 10;
+
+const PROMPT_LIFE = 90 * DAY;
 
 export const threadOf = async (
   reader: Reader,
@@ -54,6 +57,7 @@ export async function openPrompt(work: Work, parentId: string, about: Subject) {
     repliedAt: null,
     replyText: null,
     result: null,
+    purgeAt: work.now + PROMPT_LIFE,
   });
 }
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ChoreApprovals } from '../Chores/ChoreApprovals';
+import { PaydayApprovals } from '../Payday/PaydayApprovals';
 import { RequestApprovals } from '../Requests/RequestApprovals';
 import { useWaiting } from './useWaiting';
 
@@ -20,6 +21,7 @@ export default function ApprovalsScreen() {
           hint={t('home.approvals.emptyHint')}
         />
       )}
+      <PaydayApprovals />
     </Screen>
   );
 }

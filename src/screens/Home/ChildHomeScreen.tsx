@@ -8,6 +8,8 @@ import { TodayChores } from '../Chores/TodayChores';
 import { BonusNotes } from '../Money/BonusNotes';
 import { SwitchChildButton } from '../SignIn/SwitchChildButton';
 import { NextGoal } from '../Goals/NextGoal';
+import { NewPaySlip } from '../Payday/NewPaySlip';
+import { PaydayCountdown } from '../Payday/PaydayCountdown';
 import { Balances } from './Balances';
 import { EarningsCard } from './EarningsCard';
 import { Shortcuts, type Shortcut } from './Shortcuts';
@@ -27,7 +29,9 @@ const SHORTCUTS: Shortcut[] = [...PICTURE_SHORTCUTS, 'MoneyHistory', 'Report'];
 function ReadersHome({ childId }: { childId: string }) {
   return (
     <>
+      <NewPaySlip childId={childId} />
       <Balances childId={childId} />
+      <PaydayCountdown childId={childId} />
       <BonusNotes childId={childId} />
       <TodayChores childId={childId} />
       <EarningsCard childId={childId} />

@@ -5,6 +5,7 @@ import { HeroBalance } from '../../components/HeroBalance';
 import { Loaded } from '../../components/Loaded';
 import { MoneyButton } from '../../components/MoneyButton';
 import { useFunds } from '../../hooks/useBalances';
+import { FundingForecast } from '../Payday/FundingForecast';
 
 export function FamilyBalance() {
   const { t } = useTranslation();
@@ -30,6 +31,7 @@ export function FamilyBalance() {
               text={t('home.balance.owed', { owedCents })}
             />
           )}
+          <FundingForecast />
         </HeroBalance>
       )}
     </Loaded>

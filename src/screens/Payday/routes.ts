@@ -7,4 +7,14 @@ export type PaydayParams = {
   Interest: { childId?: string };
 };
 
-export const paydayRoutes: Routes<PaydayParams> = {};
+const MEMBERS = ['parent', 'child'] as const;
+
+export const paydayRoutes: Routes<PaydayParams> = {
+  PaydayPreview: {
+    for: ['parent'],
+    load: () => import('./PaydayPreviewScreen'),
+  },
+  PaySlips: { for: MEMBERS, load: () => import('./PaySlipsScreen') },
+  PaySlip: { for: MEMBERS, load: () => import('./PaySlipScreen') },
+  Interest: { for: MEMBERS, load: () => import('./InterestScreen') },
+};
