@@ -59,6 +59,27 @@ const without = (files, ...names) => ({
   },
 });
 
+/** Node and Chromium have these, so no test would miss them. A phone cannot be counted on to. */
+const beyondHermes = require('./dev/beyondHermes.json');
+const message = 'Hermes, which runs this code on phones, may lack it.';
+
+const onHermes = {
+  files: ['./index.js', './App.tsx', 'src/**', 'domain/**', 'dev/native/**'],
+  rules: {
+    'no-restricted-globals': [
+      'error',
+      ...beyondHermes.globals.map(name => ({ name, message })),
+    ],
+    'no-restricted-properties': [
+      'error',
+      ...beyondHermes.methods.map(property => ({ property, message })),
+      ...beyondHermes.statics
+        .map(name => name.split('.'))
+        .map(([object, property]) => ({ object, property, message })),
+    ],
+  },
+};
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -84,6 +105,7 @@ module.exports = {
     without(['domain/**'], 'firebase', 'server', 'react', 'timeZones'),
     without(timeZoneCode, 'firebase', 'server', 'react'),
     without(['functions/src/**'], 'firebase', 'react'),
+    onHermes,
     { files: ['test/**'], env: { jest: true } },
   ],
 };

@@ -2,4 +2,16 @@ module.exports = {
   presets: ['module:@react-native/babel-preset'],
   // zod uses `export * as`, which the preset leaves alone.
   plugins: ['@babel/plugin-transform-export-namespace-from'],
+  env: {
+    // Leaves out the Paper components that are not used.
+    production: { plugins: ['react-native-paper/babel'] },
+    // Metro handles `import()` itself, and Jest does not.
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
+  overrides: [
+    {
+      exclude: filename => filename?.includes('node_modules'),
+      plugins: [['module:react-native-dotenv', { quiet: true }]],
+    },
+  ],
 };

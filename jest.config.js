@@ -14,6 +14,7 @@ const onNode = (displayName, folders) => ({
 
 /** Libraries that reach a phone as ES modules, which Jest must compile. */
 const esModules = [
+  '@notifee',
   '@?react-native',
   '@react-navigation',
   '@reduxjs',

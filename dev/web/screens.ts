@@ -1,4 +1,3 @@
-/// <reference types="vite/types/importMeta.d.ts" />
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { routes } from '../../src/navigation/routes';
 

@@ -46,9 +46,12 @@ export const weekdayName = (
   width: keyof typeof WEEKDAY_PATTERNS = 'long',
 ): string => dayAs(WEEKDAY_PATTERNS[width])(addDays(A_SUNDAY, weekday));
 
+/** A date that stands for `HH:MM` on the device's clock. */
+export const atClockTime = (time: string) => parseISO(`${A_SUNDAY}T${time}`);
+
 /** "8:00 AM" for `08:00`. */
 export const formatClockTime = (time: string): string =>
-  format(parseISO(`${A_SUNDAY}T${time}`), 'h:mm a');
+  format(atClockTime(time), 'h:mm a');
 
 /** "1 minute", "15 minutes" or "3 hours", never less than the real wait. */
 export const formatWait = (minutes: number): string =>

@@ -1,0 +1,3 @@
+declare module '@env' {
+  export const TIDYPENNY_PORT: string | undefined;
+}

@@ -1,0 +1,5 @@
+export const PHONES = ['android', 'ios'] as const;
+export type Phone = (typeof PHONES)[number];
+
+export const BUNDLE_FOLDER = 'out/bundle';
+export const bundleOf = (phone: Phone) => `${BUNDLE_FOLDER}/${phone}.js`;
