@@ -10,11 +10,6 @@ import Share from 'react-native-share';
 import { createPhonePlatform } from '../../../src/services/native/phonePlatform';
 import { ThemeProvider } from '../../../src/theme/ThemeProvider';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: jest.fn(),
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
 jest.useFakeTimers();
 
 const { clock, shareFile, DateInput } = createPhonePlatform();

@@ -23,3 +23,8 @@ jest.mock('@sentry/react-native', () => ({
   init: jest.fn(),
   captureException: jest.fn(),
 }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.fn(),
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
