@@ -8,10 +8,10 @@ import { ListRow } from '../../components/ListRow';
 import { Stack } from '../../components/Stack';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useCall } from '../../hooks/useCall';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { expectChange } from '../../store/expectChange';
 import { EndCardSheet } from './EndCardSheet';
 import { LimitSheet } from './LimitSheet';
-import { useOfflineReason } from './useOfflineReason';
 
 /** For parents. */
 export function CardControls({ card }: { card: SpendCard }) {

@@ -6,7 +6,7 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Sheet } from '../../components/Sheet';
 import { SheetRow } from '../../components/SheetRow';
 import { useCall } from '../../hooks/useCall';
-import { useOfflineReason } from './useOfflineReason';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 
 interface Props {
   card: SpendCard;

@@ -8,9 +8,9 @@ import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { Sheet } from '../../components/Sheet';
 import { useCall } from '../../hooks/useCall';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { DailyLimitField } from './DailyLimitField';
-import { useOfflineReason } from './useOfflineReason';
 
 const schema = z.object({ dailyLimitCents: typedAmount(dailyLimitField) });
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { SpendCard } from '../../../domain/records/card';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useSession } from '../../hooks/useSession';
-import { useOfflineReason } from './useOfflineReason';
 
 interface Props {
   childId: string;

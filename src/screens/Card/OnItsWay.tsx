@@ -5,8 +5,8 @@ import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { Stack } from '../../components/Stack';
 import { useCall } from '../../hooks/useCall';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useSession } from '../../hooks/useSession';
-import { useOfflineReason } from './useOfflineReason';
 
 export function OnItsWay({ card }: { card: SpendCard }) {
   const { t } = useTranslation();
