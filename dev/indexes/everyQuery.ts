@@ -1,6 +1,8 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import type { Query } from '../../domain/query';
+import { Instances } from '../../domain/records/chores';
+import { Transactions } from '../../domain/records/ledger';
 import { Outbox, Schedules } from '../../domain/records/system';
 
 const QUERIES = path.join(__dirname, '../../domain/queries');
@@ -12,6 +14,9 @@ const FEEDS = [null, ANY].map(childId => ({ childId, before: 1, limit: 1 }));
 
 /** Queries whose shape depends on their arguments, with arguments for every shape. */
 const ARGUMENTS: Record<string, unknown[][]> = {
+  recordsAfter: [[Transactions, ANY]],
+  childRecordsAfter: [[Transactions, ANY, ANY]],
+  historyAfter: [[Transactions], [Instances]],
   dueIn: [Schedules, Outbox].map(queue => [queue, ANY, ANY]),
   moneyEvents: FEEDS.flatMap(feed => [[feed], [feed, [ANY]]]),
   choreEvents: FEEDS.map(feed => [feed]),

@@ -1,5 +1,6 @@
 import { sortBy, uniqBy } from 'es-toolkit';
 import { writeFileSync } from 'node:fs';
+import { collectionsWith } from '../../domain/allCollections';
 import { compositeIndex } from './compositeIndex';
 import { everyQuery } from './everyQuery';
 
@@ -16,12 +17,21 @@ const UNINDEXED = {
 const needed = everyQuery().flatMap(({ query }) => compositeIndex(query) ?? []);
 const asText = (index: object) => JSON.stringify(index);
 
+const switchedOff = Object.entries(UNINDEXED).flatMap(
+  ([collectionGroup, fields]) =>
+    fields.map(fieldPath => ({ collectionGroup, fieldPath, indexes: [] })),
+);
+
+/** Expiry looks across all families at once, which Firestore's default indexes do not allow. */
+const acrossFamilies = collectionsWith('purgeAt').map(({ name }) => ({
+  collectionGroup: name,
+  fieldPath: 'purgeAt',
+  indexes: [{ order: 'ASCENDING', queryScope: 'COLLECTION_GROUP' }],
+}));
+
 const file = {
   indexes: sortBy(uniqBy(needed, asText), [asText]),
-  fieldOverrides: Object.entries(UNINDEXED).flatMap(
-    ([collectionGroup, fields]) =>
-      fields.map(fieldPath => ({ collectionGroup, fieldPath, indexes: [] })),
-  ),
+  fieldOverrides: [...switchedOff, ...acrossFamilies],
 };
 
 writeFileSync('firestore.indexes.json', `${JSON.stringify(file, null, 2)}\n`);

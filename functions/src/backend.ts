@@ -17,6 +17,7 @@ import type { Webhook } from './core/feature';
 import type { World } from './core/world';
 import { dispatchCall } from './dispatch';
 import { webhooks } from './features';
+import { expireRecords } from './household/expiry';
 import { carryOutNew } from './outbox/carryOut';
 import { runJob, sweep } from './schedule/sweep';
 
@@ -97,6 +98,10 @@ export function createBackend(
     onJob: trigger(Jobs, runJob),
     everyMinute: onSchedule({ ...options, schedule: '* * * * *' }, () =>
       sweep(world()),
+    ),
+    everyHour: onSchedule(
+      { ...options, schedule: '30 * * * *', timeoutSeconds: 540 },
+      () => expireRecords(world()),
     ),
   };
 }

@@ -45,26 +45,43 @@ export function useExpected<T extends Stored>(
   );
 }
 
+function useWatching(sources: Source[]) {
+  const dispatch = useAppDispatch();
+  const { familyId } = useSession();
+  const [attempt, retry] = useReducer(count => count + 1, 0);
+  const keys = sources.map(keyOf);
+  const allKeys = keys.join();
+
+  const start = useEffectEvent(() => {
+    const stops = sources.map(source => dispatch(watch(familyId, source)));
+    return () => stops.forEach(stop => stop());
+  });
+  useEffect(() => start(), [allKeys, attempt]);
+
+  const lists = useAppSelector(
+    state => keys.map(key => state.live.entries[key]),
+    shallowEqual,
+  );
+  const failed = useAppSelector(state =>
+    keys.some(key => key in state.live.failed),
+  );
+  return { lists, failed, retry };
+}
+
 /** Rows that follow the server while the component is mounted, starting from the offline cache. */
 export function useLive<T extends Stored>(
   source: Source<T> | null,
 ): Live<Shown<T>[]> {
-  const dispatch = useAppDispatch();
-  const { familyId } = useSession();
-  const [attempt, retry] = useReducer(count => count + 1, 0);
-  const key = source ? keyOf(source) : '';
+  const { lists, ...status } = useWatching(source ? [source] : []);
+  const data = useExpected(source?.collection, lists[0] as T[] | undefined);
+  return { data, ...status };
+}
 
-  const start = useEffectEvent(() =>
-    source ? dispatch(watch(familyId, source)) : undefined,
-  );
-  useEffect(() => start(), [key, attempt]);
-
-  const rows = useAppSelector(
-    state => state.live.entries[key] as T[] | undefined,
-  );
-  const failed = useAppSelector(state => key in state.live.failed);
-  const data = useExpected(source?.collection, rows);
-  return { data, failed, retry };
+/** The confirmed rows of any number of sources, once all of them are known. */
+export function useLiveEach(sources: Source[]): Live<Stored[][]> {
+  const { lists, ...status } = useWatching(sources);
+  const known = lists.filter(rows => rows !== undefined);
+  return { data: known.length === lists.length ? known : undefined, ...status };
 }
 
 /** One record, or null if there is none. The rules refuse a child a record that does not exist. */

@@ -1,0 +1,58 @@
+import type { Collection, Stored } from '../collections';
+import { select } from '../query';
+import { Transactions } from '../records/ledger';
+import { Outbox } from '../records/system';
+
+/** The most records that one step of an export, an erasure or an audit takes from a collection. */
+export const BATCH = 400;
+
+const MAX_OVERDUE = 100;
+
+export const recordsAfter = <T extends Stored>(
+  collection: Collection<T>,
+  id?: string,
+) =>
+  select(collection, {
+    orderBy: [['__name__', 'asc']],
+    startAfter: id ? [id] : undefined,
+    limit: BATCH,
+  });
+
+export const childRecordsAfter = <T extends Stored>(
+  collection: Collection<T>,
+  childId: string,
+  id?: string,
+) => ({
+  ...recordsAfter(collection, id),
+  where: [['childId', '==', childId]] as const,
+});
+
+/** Oldest first. A chore that is still open has no time, and is left out. */
+export const historyAfter = <T extends Stored & { createdAt: number | null }>(
+  collection: Collection<T>,
+  cursor?: readonly [number, string],
+) =>
+  select(collection, {
+    where: [['createdAt', '>=', 0]],
+    orderBy: [
+      ['createdAt', 'asc'],
+      ['__name__', 'asc'],
+    ],
+    startAfter: cursor,
+    limit: BATCH,
+  });
+
+export const unauditedTransactions = () =>
+  select(Transactions, { where: [['audited', '==', false]], limit: BATCH });
+
+export const pendingSince = (instant: number) =>
+  select(Transactions, {
+    where: [
+      ['status', '==', 'pending'],
+      ['createdAt', '<=', instant],
+    ],
+    limit: MAX_OVERDUE,
+  });
+
+export const outboxOf = (familyId: string) =>
+  select(Outbox, { where: [['familyId', '==', familyId]], limit: BATCH });

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/Screen';
+import { AccessSettings } from '../Account/AccessSettings';
+import { AppearanceSettings } from './AppearanceSettings';
+import { ApprovalRules } from './ApprovalRules';
+import { DataSettings } from './DataSettings';
+import { FamilySettings } from './FamilySettings';
+import { NoticeSettings } from './NoticeSettings';
+
+export default function SettingsScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('household.title')}>
+      <FamilySettings />
+      <ApprovalRules />
+      <NoticeSettings />
+      <AppearanceSettings />
+      <AccessSettings />
+      <DataSettings />
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { settingsSchema } from '../../../domain/calls/household';
+import { DateField } from '../../components/form/DateField';
+import { Sheet } from '../../components/Sheet';
+import { useCall } from '../../hooks/useCall';
+import { useFamily } from '../../hooks/useFamily';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { SaveButton } from './SaveButton';
+
+const schema = settingsSchema.pick({ textTime: true });
+
+export function TextTimeSheet({ onClose }: { onClose(): void }) {
+  const { t } = useTranslation();
+  const { textTime } = useFamily();
+  const { run, busy } = useCall('updateSettings');
+  const { control, submit, error } = useSchemaForm(schema, { textTime });
+  return (
+    <Sheet
+      visible
+      title={t('household.textTime.title')}
+      onClose={onClose}
+      footer={
+        <SaveButton busy={busy} error={error} onPress={submit(run, onClose)} />
+      }
+    >
+      <DateField
+        control={control}
+        name="textTime"
+        mode="time"
+        label={t('household.textTime.label')}
+        hint={t('household.textTime.hint')}
+      />
+    </Sheet>
+  );
+}

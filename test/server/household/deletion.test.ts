@@ -1,0 +1,326 @@
+import {
+  activeCard,
+  orderCard,
+  payByCard,
+  swipe,
+} from '../../../dev/driver/card';
+import {
+  approve,
+  assignChore,
+  markAway,
+  tick,
+} from '../../../dev/driver/chores';
+import {
+  addChild,
+  addCoParent,
+  pairDevice,
+  startFamily,
+  verifyPhone,
+} from '../../../dev/driver/family';
+import { everyDocument } from '../../../dev/driver/household';
+import {
+  balancesOf,
+  cashOut,
+  fund,
+  fundsOf,
+  giveMoney,
+  moveMoney,
+  payBonus,
+  startTopUp,
+  withdraw,
+} from '../../../dev/driver/money';
+import {
+  buildPayday,
+  replyByText,
+  runPayday,
+  travelToMoment,
+} from '../../../dev/driver/payday';
+import {
+  approveRequest,
+  askForGiftCard,
+  askForStock,
+  askToDonate,
+  sellStock,
+} from '../../../dev/driver/spend';
+import { DAY, HOUR } from '../../../domain/days';
+import { BATCH, childRecordsAfter } from '../../../domain/queries/household';
+import { Instances } from '../../../domain/records/chores';
+import { expireRecords } from '../../../functions/src/household/expiry';
+import { refusalOf } from '../../support/server';
+import { household } from './setUp';
+
+const deleteChild = ({ driver, family, child }) =>
+  driver.call(family.owner, 'deleteChild', { childId: child.id });
+const deleteFamily = ({ driver, family }) =>
+  driver.call(family.owner, 'deleteFamily', {});
+const inTheWayOf = async call => (await refusalOf(call)).params.kinds;
+
+const payOutAll = async ({ driver, family, child }) =>
+  cashOut(driver, family, child.id, await balancesOf(driver, family, child.id));
+
+const PERSONAL =
+  /Maya|my note|my message|Corner Books|Quillfern|Whiskerwick|Rocketlark/;
+
+/** A child who has used every feature and settled up. A refund and a dividend are still to come. */
+async function settledUp() {
+  const scene = await household();
+  const { driver, family, child } = scene;
+  const { owner } = family;
+  await driver.world.auth.createUser({ uid: child.id });
+  await fund(driver, family, 10_000);
+  const choreId = await assignChore(driver, family, [child.id]);
+  await approve(driver, family, [
+    await tick(driver, child, choreId, 'my note'),
+  ]);
+  await markAway(driver, family, '2027-01-13', { childId: child.id });
+  await runPayday(driver, family);
+  await payBonus(driver, family, child.id, 5000, { message: 'my message' });
+  await moveMoney(driver, child.signIn, child.id, 'spend', 'save', 1000);
+  await approveRequest(driver, owner, await askToDonate(driver, child, 100));
+
+  const giftCardId = await askForGiftCard(driver, child, 2000);
+  await approveRequest(driver, owner, giftCardId);
+  await driver.call(owner, 'markGiftCard', {
+    childId: child.id,
+    giftCardId,
+    used: true,
+  });
+
+  await approveRequest(driver, owner, await askForStock(driver, child, 1000));
+  const [dividend] = await driver.controls.broker.payDividend(
+    'RKTL',
+    100,
+    true,
+  );
+  await sellStock(driver, owner, child.id);
+
+  const cardId = await activeCard(driver, family, child.id);
+  const { purchase } = await payByCard(driver, cardId, 300);
+  await driver.call(owner, 'closeCard', { cardId });
+  await payOutAll(scene);
+
+  async function sendLateCredits() {
+    await driver.controls.cards.tell(purchase, { kind: 'refund', id: 'late' });
+    await driver.controls.broker.send(dividend);
+  }
+  return { ...scene, cardId, sendLateCredits };
+}
+
+describe('deleting a child', () => {
+  it('waits for their earnings to be decided, paid and paid out', async () => {
+    const scene = await household();
+    const { driver, family, child } = scene;
+    await fund(driver, family, 2000);
+    await tick(driver, child, await assignChore(driver, family, [child.id]));
+    expect(await inTheWayOf(deleteChild(scene))).toBe('chores');
+
+    await approve(driver, family);
+    await payBonus(driver, family, child.id, 100, { mode: 'payday' });
+    expect(await inTheWayOf(deleteChild(scene))).toBe('chorePay,bonuses');
+
+    const { weekEnding } = await buildPayday(driver, family);
+    await replyByText(driver, family.phone, 'YES');
+    expect(await inTheWayOf(deleteChild(scene))).toBe('paydays');
+
+    await travelToMoment(driver, family, 'postAt', weekEnding);
+    expect(await inTheWayOf(deleteChild(scene))).toBe('areas');
+  });
+
+  it('waits for requests, orders, stock, gift codes, the card and its holds', async () => {
+    const scene = await household();
+    const { driver, family, child } = scene;
+    const { owner } = family;
+    const inTheWay = () => inTheWayOf(deleteChild(scene));
+    const cardId = await orderCard(driver, family, child.id);
+    expect(await inTheWay()).toBe('card');
+
+    await giveMoney(driver, family, child.id, { save: 500, spend: 500 });
+    await driver.call(owner, 'activateCard', { cardId });
+    await swipe(driver, cardId, 200);
+    await driver.call(owner, 'freezeCard', { cardId, frozen: true });
+    const stock = await askForStock(driver, child, 500);
+    expect(await inTheWay()).toBe('requests,card,holds,areas');
+
+    await driver.call(owner, 'closeCard', { cardId });
+    await driver.controls.broker.closeMarket();
+    await approveRequest(driver, owner, stock);
+    await approveRequest(
+      driver,
+      owner,
+      await askForGiftCard(driver, child, 300),
+    );
+    expect(await inTheWay()).toBe('orders,holds,giftCards');
+
+    await driver.controls.broker.openMarket();
+    await driver.settle();
+    expect(await inTheWay()).toBe('holdings,holds,giftCards');
+  });
+
+  it('erases them, keeps the books whole, and gives late credits to the family once', async () => {
+    const scene = await settledUp();
+    const { driver, family, child, cardId, sendLateCredits } = scene;
+    const stored = await everyDocument(driver);
+    const { birthDate } =
+      stored[`families/${family.familyId}/children/${child.id}`];
+    const before = await fundsOf(driver, family);
+    await deleteChild(scene);
+    await sendLateCredits();
+    await driver.travelTo(driver.world.now() + 7 * DAY);
+    await sendLateCredits();
+    await expireRecords(driver.world);
+
+    expect((await swipe(driver, cardId, 1)).approved).toBe(false);
+    expect((await fundsOf(driver, family)).balanceCents).toBe(
+      before.balanceCents + 300 + 25,
+    );
+    const left = Object.entries(await everyDocument(driver));
+    const mentioning = pattern =>
+      left
+        .filter(entry => JSON.stringify(entry).match(pattern))
+        .map(([path]) => path.split('/').at(-2));
+    expect([...mentioning(PERSONAL), ...mentioning(birthDate)]).toEqual([]);
+    expect(new Set(mentioning(child.id))).toEqual(
+      new Set(['children', 'paydays', 'transactions']),
+    );
+    expect((await driver.world.auth.listUsers()).users).toEqual([]);
+    expect(driver.reports).toEqual([]);
+  });
+
+  it("leaves a sibling's chores, earnings and shared tablet alone", async () => {
+    const scene = await household();
+    const { driver, family, child, list } = scene;
+    const sibling = await addChild(driver, family, { displayName: 'Ben' });
+    const tablet = await pairDevice(driver, family, [child.id, sibling.id]);
+    await tick(
+      driver,
+      sibling,
+      await assignChore(driver, family, [child.id, sibling.id]),
+    );
+    const theirs = await list(childRecordsAfter(Instances, sibling.id));
+    await deleteChild(scene);
+    await driver.settle();
+    const signIn = ({ pin }) =>
+      driver.call(null, 'signInChild', { ...tablet, pin });
+
+    expect(await list(childRecordsAfter(Instances, sibling.id))).toEqual(
+      theirs,
+    );
+    expect((await signIn(sibling)).session.childId).toBe(sibling.id);
+    expect((await refusalOf(signIn(child))).code).toBe('wrongPin');
+    expect(
+      (await refusalOf(driver.call(child.signIn, 'listBrands', {}))).code,
+    ).toBe('signedOut');
+    expect((await buildPayday(driver, family)).shares).toMatchObject([
+      { childId: sibling.id },
+    ]);
+  });
+
+  it('finishes a long history after an interruption', async () => {
+    const scene = await household();
+    const { driver, postPennies, reported } = scene;
+    const isErased = async () =>
+      !JSON.stringify(await everyDocument(driver)).includes('Penny stock');
+    await postPennies(BATCH + 1);
+    await payOutAll(scene);
+    await driver.settle();
+    await deleteChild(scene);
+
+    const { db } = driver.world;
+    const collection = db.collection.bind(db);
+    const outage = jest.spyOn(db, 'collection').mockImplementation(path => {
+      if (path.endsWith('/transactions')) {
+        throw new Error('Firestore is unavailable');
+      }
+      return collection(path);
+    });
+    await driver.settle();
+    outage.mockRestore();
+    expect(reported('taskFailed')).toMatchObject([{ kind: 'eraseChild' }]);
+    expect(await isErased()).toBe(false);
+
+    await driver.travelTo(driver.world.now() + HOUR);
+    expect(await isErased()).toBe(true);
+  });
+});
+
+describe('deleting a family', () => {
+  it("waits for its children's money and its own, and is the owner's alone", async () => {
+    const scene = await household();
+    const { driver, family, child } = scene;
+    const { payments } = driver.controls;
+    const coParent = await addCoParent(driver, family);
+    expect(
+      (await refusalOf(driver.call(coParent.signIn, 'deleteFamily', {}))).code,
+    ).toBe('notAllowed');
+
+    const { checkoutId } = await startTopUp(driver, family, 1000);
+    expect(await inTheWayOf(deleteFamily(scene))).toBe('topUps');
+
+    await payments.finishCheckout(checkoutId, 'paid');
+    await payBonus(driver, family, child.id, 999);
+    expect(await inTheWayOf(deleteFamily(scene))).toBe('areas,balance');
+
+    await payOutAll(scene);
+    await payments.setBankSlow(true);
+    await withdraw(driver, family, 1000);
+    expect(await inTheWayOf(deleteFamily(scene))).toBe('refunds');
+
+    await payments.dispute(checkoutId, 'lost');
+    expect(await inTheWayOf(deleteFamily(scene))).toBe('owed,refunds');
+  });
+
+  it('leaves nothing behind even after a crash, and reports late credits', async () => {
+    const scene = await settledUp();
+    const { driver, family, cardId, sendLateCredits } = scene;
+    const { world, controls } = driver;
+    const coParent = await addCoParent(driver, family);
+    for (const uid of [coParent.id, family.owner.session.userId]) {
+      await world.auth.createUser({ uid });
+    }
+    await withdraw(
+      driver,
+      family,
+      (
+        await fundsOf(driver, family)
+      ).balanceCents,
+    );
+    await deleteFamily(scene);
+
+    // No trigger runs: only the sweep, a month later, finds the work.
+    await driver.setClock(world.now() + 31 * DAY);
+    await driver.sweep();
+    await sendLateCredits();
+    const [refund] = await controls.payments.transfers(family.familyId);
+    await controls.payments.finishTransfer(refund.id, 'rejected');
+    await expireRecords(world);
+
+    expect(await everyDocument(driver)).toEqual({});
+    expect((await world.auth.listUsers()).users).toEqual([]);
+    expect((await controls.cards.issued(cardId)).status).toBe('closed');
+    expect(driver.reports.map(({ event }) => event)).toEqual([
+      'cardMoneyForDeletedFamily',
+      'unclaimedBrokerCredit',
+      'paymentEventUnmatched',
+    ]);
+    expect(JSON.stringify(driver.reports)).not.toMatch(PERSONAL);
+  });
+
+  it('frees its number at once, and touches no other family', async () => {
+    const scene = await household();
+    const { driver, family } = scene;
+    const other = await startFamily(driver);
+    const theirs = async () =>
+      Object.entries(await everyDocument(driver)).filter(entry =>
+        JSON.stringify(entry).includes(other.familyId),
+      );
+    const before = await theirs();
+    await deleteFamily(scene);
+
+    expect((await refusalOf(deleteFamily(scene))).code).toBe('signedOut');
+    expect((await verifyPhone(driver, family.phone)).proof.phone).toBe(
+      family.phone,
+    );
+    await driver.settle();
+    expect(await theirs()).toEqual(before);
+  });
+});

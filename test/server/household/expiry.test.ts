@@ -1,0 +1,58 @@
+import { range } from 'es-toolkit';
+import {
+  inviteCoParent,
+  newPhone,
+  requestCode,
+} from '../../../dev/driver/family';
+import { everyDocument } from '../../../dev/driver/household';
+import { collectionsWith } from '../../../domain/allCollections';
+import { DAY, HOUR } from '../../../domain/days';
+import { BATCH } from '../../../domain/queries/household';
+import { RateLimits } from '../../../domain/records/system';
+import deployed from '../../../firestore.indexes.json';
+import { transact } from '../../../functions/src/core/work';
+import { expireRecords } from '../../../functions/src/household/expiry';
+import { household } from './setUp';
+
+test('a record goes once its time has passed, and nothing else does', async () => {
+  const { driver, family, child } = await household();
+  const { world } = driver;
+  await requestCode(driver, newPhone());
+  await inviteCoParent(driver, family, newPhone());
+  await driver.call(family.owner, 'createPairingCode', {
+    childIds: [child.id],
+  });
+  await transact(world, family.familyId, async work =>
+    range(BATCH + 1).forEach(id =>
+      work.put(RateLimits, { id: `${id}`, count: 1, purgeAt: work.now }),
+    ),
+  );
+
+  async function expireAfter(wait) {
+    const before = Object.entries(await everyDocument(driver));
+    await driver.setClock(world.now() + wait);
+    await expireRecords(world);
+    const isDue = ([, { purgeAt }]) => purgeAt <= world.now();
+    expect(await everyDocument(driver)).toEqual(
+      Object.fromEntries(before.filter(entry => !isDue(entry))),
+    );
+    return before.filter(isDue).map(([path]) => path.split('/').at(-2));
+  }
+
+  expect(await expireAfter(HOUR)).toEqual(
+    expect.arrayContaining(['signInCodes', 'pairingCodes', 'rateLimits']),
+  );
+  expect(await expireAfter(7 * DAY)).toEqual(
+    expect.arrayContaining(['invites', 'invitedPhones']),
+  );
+});
+
+// The emulator enforces no index. `npm run indexes` rewrites the file.
+test('each collection that expires has its index across families', () => {
+  const indexed = deployed.fieldOverrides
+    .filter(({ fieldPath }) => fieldPath === 'purgeAt')
+    .map(({ collectionGroup }) => collectionGroup);
+  expect(new Set(indexed)).toEqual(
+    new Set(collectionsWith('purgeAt').map(({ name }) => name)),
+  );
+});
