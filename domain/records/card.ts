@@ -37,7 +37,7 @@ const declineReasonField = z.enum([
 ]);
 export type DeclineReason = z.infer<typeof declineReasonField>;
 
-const purchaseEventField = z.object({
+export const purchaseEventField = z.object({
   id: z.string(),
   /** `hold` and `refusal` are our answers to an authorization. The issuer tells us the rest. */
   kind: z.enum([

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { declineReason } from '../../../domain/card/limit';
 import { isPastHolding, ourAnswer } from '../../../domain/card/standing';
 import { amountField, idField } from '../../../domain/fields';
+import { purchaseEventField } from '../../../domain/records/card';
 import { Children } from '../../../domain/records/family';
 import type { Webhook } from '../core/feature';
 import { transact, type Work } from '../core/work';
@@ -12,16 +13,25 @@ import { applyEvent, readPurchase } from './purchase';
 const MAX_PURCHASE_CENTS = 100_000_000;
 
 /** A signature shows who sent a message, not that an adapter translated it well. */
-const soundMessage = z.object({
+const soundAuthorization = z.object({
   tag: z.object({ familyId: idField, childId: idField, cardId: idField }),
   purchaseId: z.string().min(1).max(255),
   merchant: z.string().max(255),
   amountCents: amountField(0, MAX_PURCHASE_CENTS),
 });
 
+const { kind: kindField, reason: reasonField } = purchaseEventField.shape;
+
+const soundEvent = soundAuthorization.extend({
+  id: z.string().min(1).max(255),
+  kind: kindField.exclude(['hold', 'refusal']),
+  reason: reasonField.optional(),
+});
+
 /** Checks a message from the issuer, and deals with it in one transaction. */
 const fromIssuer =
   <Message extends Authorization>(
+    sound: z.ZodType,
     read: (issuer: CardsGateway, request: WebhookRequest) => Message | null,
     act: (
       work: Work,
@@ -38,7 +48,7 @@ const fromIssuer =
     if (!message) {
       return { status: 403 };
     }
-    if (!soundMessage.safeParse(message).success) {
+    if (!sound.safeParse(message).success) {
       world.report('cardMessageUnsound', { purchaseId: message.purchaseId });
       return { status: 400 };
     }
@@ -104,6 +114,7 @@ async function follow(work: Work, event: CardEvent) {
 export const cardAuthorization: Webhook = {
   warm: true,
   handle: fromIssuer(
+    soundAuthorization,
     (issuer, request) => issuer.readAuthorization(request),
     async (work, authorization, issuer) =>
       issuer.writeAnswer(await authorize(work, authorization)),
@@ -111,5 +122,9 @@ export const cardAuthorization: Webhook = {
 };
 
 export const cardEvent: Webhook = {
-  handle: fromIssuer((issuer, request) => issuer.readEvent(request), follow),
+  handle: fromIssuer(
+    soundEvent,
+    (issuer, request) => issuer.readEvent(request),
+    follow,
+  ),
 };
