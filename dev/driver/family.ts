@@ -148,7 +148,6 @@ export async function updateChild(
       'splitSave',
       'splitShare',
       'splitSpend',
-      'interestBasisPoints',
     ]),
     ...changes,
     allowanceCents: cents(changes.allowanceCents ?? child.allowanceCents),

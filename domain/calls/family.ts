@@ -15,7 +15,6 @@ import { deviceNameField, proofField } from './signIn';
 
 export const MAX_NAME_LENGTH = 40;
 export const MAX_ALLOWANCE_CENTS = 100_00;
-export const MAX_INTEREST_PERCENT = 10;
 export const INVITE_DAYS = 7;
 export const MAX_INVITES_DAILY = 5;
 
@@ -37,15 +36,13 @@ export const timezoneField = z
     cause('badTimezone'),
   );
 
-const wholeUpTo = (max: number, error: string) =>
-  z.int(error).min(0, error).max(max, error);
+const badPercent = cause('badPercent');
 
-export const percentField = wholeUpTo(100, cause('badPercent'));
+export const percentField = z
+  .int(badPercent)
+  .min(0, badPercent)
+  .max(100, badPercent);
 export const allowanceField = amountField(0, MAX_ALLOWANCE_CENTS);
-export const interestField = wholeUpTo(
-  MAX_INTEREST_PERCENT * 100,
-  cause('badInterest', { max: MAX_INTEREST_PERCENT }),
-);
 export const consentField = z.boolean().refine(Boolean, cause('consentNeeded'));
 
 export const wholeSplit = z.refine<
@@ -101,7 +98,6 @@ export const familyCalls = defineCalls({
       .strictObject({
         childId: idField,
         ...childFields,
-        interestBasisPoints: interestField,
         pin: pinField.optional(),
       })
       .check(wholeSplit),

@@ -15,7 +15,10 @@ export function zoneName(zone: string): string {
 }
 
 const lettersOf = (text: string) =>
-  text.normalize('NFD').toLowerCase().replace(/\P{L}/gu, '');
+  text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[^a-z]/g, '');
 
 /** The zones whose name holds what was typed. Until something is, those of the US. */
 export function zonesMatching(typed: string): string[] {

@@ -9,7 +9,7 @@ import { NO_FAMILY, Reader } from '../core/reader';
 import { refuse } from '../core/refuse';
 import type { World } from '../core/world';
 import { signOutEverywhere } from '../devices/records';
-import { announceSignIn } from './alerts';
+import { alertParents, announceSignIn } from './alerts';
 import { movePhone } from './changePhone';
 import { checkGuess } from './lockout';
 import { earlierSignIn, spendProof } from './proofs';
@@ -20,7 +20,13 @@ const hashOf = (world: World, code: string) =>
   keyedHash(world, 'recoveryCode', code);
 
 export const createRecoveryCode: Handler<'createRecoveryCode'> = {
-  async transact({ work, actor: { id } }) {
+  async transact({ work, actor: { id, name } }) {
+    if ((await work.need(Parents, id)).recovery === 'saved') {
+      await alertParents(
+        work,
+        `${name} made a new recovery code. The old one no longer works.`,
+      );
+    }
     const recoveryCode = randomCode(RECOVERY_CODE);
     work.put(RecoveryCodes, {
       id,
@@ -59,7 +65,7 @@ async function recover(
     const before = await work.need(Parents, id);
     const parent = await movePhone(
       work,
-      { ...before, recovery: 'none' },
+      { ...before, recovery: 'toOffer' },
       proof.phone,
     );
     await signOutEverywhere(work, id);

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { plainAmount } from '../../../domain/money';
 import type { Child } from '../../../domain/records/family';
 import { Button } from '../../components/Button';
-import { TextField } from '../../components/form/TextField';
 import { useToast } from '../../components/Toast';
 import { useCall } from '../../hooks/useCall';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -27,7 +26,6 @@ export function EditChild({ child }: { child: Child }) {
       splitShare: String(child.splitShare),
       splitSpend: String(child.splitSpend),
     },
-    interestBasisPoints: String(child.interestBasisPoints / 100),
   });
   const onPress = form.submit(
     ({ split, ...details }) => run({ ...details, ...split, childId }),
@@ -39,14 +37,6 @@ export function EditChild({ child }: { child: Child }) {
   return (
     <FormProvider {...form}>
       <ChildFields job="edit" error={form.error} save={{ busy, onPress }}>
-        <TextField
-          control={form.control}
-          name="interestBasisPoints"
-          icon="percent"
-          inputMode="decimal"
-          label={t('family.child.interest')}
-          hint={t('family.child.interestHint')}
-        />
         <Button
           variant="quiet"
           tone="red"

@@ -1,9 +1,7 @@
 import * as z from 'zod';
-import { parseAmount } from '../../../domain/amounts';
 import {
   allowanceField,
   consentField,
-  interestField,
   nameField,
   percentField,
   wholeSplit,
@@ -11,15 +9,10 @@ import {
 import { bareCode, pinField } from '../../../domain/codes';
 import { dayField, typedAmount } from '../../../domain/fields';
 
-/** "12.5 %" is 1250. What is no percentage is NaN, which the field's own limits then refuse. */
-function hundredthsOf(percentage: string): number {
-  const parsed = parseAmount(percentage.replace(/%\s*$/, '').trim() || '0');
-  return parsed.ok ? parsed.cents : NaN;
-}
-
+/** An empty part is none. */
 const typedPercent = z
   .string()
-  .transform(text => hundredthsOf(text) / 100)
+  .transform(text => Number(text.normalize('NFKC').replace(/%\s*$/, '')))
   .pipe(percentField);
 
 export const typedSplit = z
@@ -48,5 +41,4 @@ export const editedChildSchema = childSchema.extend({
     .string()
     .transform(text => bareCode(text) || undefined)
     .pipe(pinField.optional()),
-  interestBasisPoints: z.string().transform(hundredthsOf).pipe(interestField),
 });

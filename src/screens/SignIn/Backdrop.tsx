@@ -14,7 +14,7 @@ export function Backdrop() {
 
 const useStyles = makeStyles(({ tones }) => ({
   clip: { overflow: 'hidden' },
-  bubble: { ...circle(420), position: 'absolute', opacity: 0.8 },
-  high: { top: -210, right: -190, backgroundColor: tones.primary.tint },
-  low: { bottom: -190, left: -220, backgroundColor: tones.emerald.tint },
+  bubble: { ...circle(420), position: 'absolute', opacity: 0.7 },
+  high: { top: -260, right: -220, backgroundColor: tones.primary.tint },
+  low: { bottom: -220, left: -240, backgroundColor: tones.emerald.tint },
 }));

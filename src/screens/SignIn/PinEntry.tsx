@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PIN, spacedCode } from '../../../domain/codes';
+import { MINUTE } from '../../../domain/days';
 import type { Pairing } from '../../../domain/session';
 import { FieldError } from '../../components/form/FieldError';
 import { PennyMark } from '../../components/PennyMark';
@@ -32,6 +33,12 @@ export function PinEntry({ pairing, onUnpaired }: Props) {
   const [failures, setFailures] = useState(0);
   const [error, setError] = useState<string>();
   const [lockedUntil, setLockedUntil] = useState<number>();
+
+  // A PIN left waiting for a retry must not let the next sibling in.
+  useEffect(() => {
+    const timer = setTimeout(() => setPin(''), MINUTE);
+    return () => clearTimeout(timer);
+  }, [pin]);
 
   async function enter(typed: string) {
     setPin(typed);
