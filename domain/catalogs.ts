@@ -1,18 +1,28 @@
 import type { Day } from './days';
 import type { Cents } from './money';
 
+/** Either a few fixed amounts, or any amount in a range. */
+export type Amounts =
+  | { fixedCents: Cents[] }
+  | { minCents: Cents; maxCents: Cents };
+
 export interface Brand {
   id: string;
   name: string;
   category: string;
-  /** A brand sells either a few fixed amounts, or any amount in a range. */
-  amounts: { fixedCents: Cents[] } | { minCents: Cents; maxCents: Cents };
+  amounts: Amounts;
 }
 
-export const sellsAmount = ({ amounts }: Brand, amount: Cents) =>
+export const sellsAmount = (
+  { amounts }: Pick<Brand, 'amounts'>,
+  amount: Cents,
+) =>
   'fixedCents' in amounts
     ? amounts.fixedCents.includes(amount)
     : amount >= amounts.minCents && amount <= amounts.maxCents;
+
+export const leastAmount = (amounts: Amounts) =>
+  'fixedCents' in amounts ? Math.min(...amounts.fixedCents) : amounts.minCents;
 
 export interface Charity {
   id: string;

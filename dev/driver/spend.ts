@@ -76,6 +76,12 @@ export const sellStock = (
     }),
   );
 
+export const withdrawRequest = (
+  driver: Driver,
+  child: Asker,
+  requestId: string,
+) => driver.call(child.signIn, 'withdrawRequest', { requestId });
+
 /** Only the parent's answer: an order stays in the outbox. */
 export const decideRequest = (
   driver: Driver,

@@ -2,18 +2,23 @@ import * as z from 'zod';
 import type { Brand } from '../catalogs';
 import { idField } from '../fields';
 import { defineCalls, MEMBERS, returns } from './define';
-import { askingCall, itemField, requestAmountField } from './requests';
+import {
+  askingCall,
+  itemField,
+  LOOKUP_REFUSALS,
+  requestAmountField,
+} from './requests';
 
 export const giftCardsCalls = defineCalls({
   listBrands: {
     roles: MEMBERS,
     input: z.strictObject({}),
     result: returns<Brand[]>(),
-    refusals: ['providerDown'],
+    refusals: LOOKUP_REFUSALS,
   },
   requestGiftCard: askingCall(
     { brandId: itemField, amountCents: requestAmountField },
-    ['amountNotSold'],
+    ['amountNotSold', 'tooManyGiftCards'],
   ),
   // It takes no operation id, because an operation's result is stored.
   revealGiftCode: {

@@ -1,14 +1,19 @@
 import * as z from 'zod';
 import type { Charity } from '../catalogs';
 import { defineCalls, MEMBERS, returns } from './define';
-import { askingCall, itemField, requestAmountField } from './requests';
+import {
+  askingCall,
+  itemField,
+  LOOKUP_REFUSALS,
+  requestAmountField,
+} from './requests';
 
 export const givingCalls = defineCalls({
   listCharities: {
     roles: MEMBERS,
     input: z.strictObject({}),
     result: returns<Charity[]>(),
-    refusals: ['providerDown'],
+    refusals: LOOKUP_REFUSALS,
   },
   requestDonation: askingCall(
     { charityId: itemField, amountCents: requestAmountField },

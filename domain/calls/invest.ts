@@ -3,7 +3,7 @@ import { CHART_RANGES, type PricePoint, type Quote } from '../catalogs';
 import { areaField, noteField } from '../fields';
 import { MAX_HOLDINGS_READ } from '../queries/invest';
 import { defineCalls, MEMBERS, returns } from './define';
-import { askingCall, requestAmountField } from './requests';
+import { askingCall, LOOKUP_REFUSALS, requestAmountField } from './requests';
 
 export const MAX_SEARCH_LENGTH = 40;
 export const MAX_SEARCH_RESULTS = 20;
@@ -19,7 +19,7 @@ export const investCalls = defineCalls({
     roles: MEMBERS,
     input: z.strictObject({ text: noteField(MAX_SEARCH_LENGTH) }),
     result: returns<Quote[]>(),
-    refusals: ['providerDown'],
+    refusals: LOOKUP_REFUSALS,
   },
   quoteStocks: {
     roles: MEMBERS,
@@ -27,13 +27,13 @@ export const investCalls = defineCalls({
       symbols: z.array(symbolField).max(MAX_HOLDINGS_READ),
     }),
     result: returns<Quote[]>(),
-    refusals: ['providerDown'],
+    refusals: LOOKUP_REFUSALS,
   },
   chartStock: {
     roles: MEMBERS,
     input: z.strictObject({ symbol: symbolField, range: z.enum(CHART_RANGES) }),
     result: returns<PricePoint[]>(),
-    refusals: ['providerDown'],
+    refusals: LOOKUP_REFUSALS,
   },
   requestStock: askingCall(
     { symbol: symbolField, amountCents: requestAmountField },

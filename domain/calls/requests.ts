@@ -1,13 +1,16 @@
 import * as z from 'zod';
 import { amountField, idField, noteField, operationIdField } from '../fields';
+import { cents } from '../money';
 import { CHILD, defineCalls, PARENTS, returns } from './define';
 
-export const MIN_REQUEST_CENTS = 100;
-export const MAX_REQUEST_CENTS = 1_000_000;
+export const MIN_REQUEST_CENTS = cents(100);
+export const MAX_REQUEST_CENTS = cents(1_000_000);
 /** From this amount, parents are asked by text. */
 export const TEXT_FROM_CENTS = 2000;
 export const MAX_REQUESTS_A_DAY = 40;
 export const MAX_REQUEST_REASON = 140;
+/** For one family, counting only the searches, quotes and charts that have to go to a provider. */
+export const MAX_LOOKUPS_AN_HOUR = 1000;
 
 export const requestAmountField = amountField(
   MIN_REQUEST_CENTS,
@@ -16,6 +19,9 @@ export const requestAmountField = amountField(
 
 /** A brand's or a charity's id, in whatever form its provider uses. */
 export const itemField = z.string().min(1).max(128);
+
+/** Any call that needs a provider's catalog or quotes can end in these. */
+export const LOOKUP_REFUSALS = ['providerDown', 'lookedTooOften'] as const;
 
 /** A call by which a child asks for something. The request gets the operation's id. */
 export const askingCall = <
@@ -33,7 +39,12 @@ export const askingCall = <
       ...fields,
     }),
     result: returns<{ requestId: string }>(),
-    refusals: ['tooManyRequests', 'askedTooOften', 'providerDown', ...refusals],
+    refusals: [
+      'tooManyRequests',
+      'askedTooOften',
+      ...LOOKUP_REFUSALS,
+      ...refusals,
+    ],
   } as const);
 
 const ALREADY_DECIDED = [
@@ -56,6 +67,7 @@ export const requestsCalls = defineCalls({
       ...ALREADY_DECIDED,
       'noShares',
       'saleUnderWay',
+      'tooManyGiftCards',
       'tooManyHoldings',
     ],
   },

@@ -17,5 +17,7 @@ export const Holdings = familyCollection('holdings', 'child', {
   area: areaField,
   shares: z.custom<Shares>(Number.isSafeInteger),
   costCents: centsField,
+  /** What the shares have paid out while they were held. */
+  dividendCents: centsField,
 });
 export type Holding = RecordOf<typeof Holdings>;

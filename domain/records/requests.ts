@@ -37,14 +37,18 @@ export const Requests = familyCollection('requests', 'child', {
     'failed',
     'withdrawn',
   ]),
+  /** A parent's own sale, which the child did not ask for. */
+  byParent: z.boolean(),
   /** The parent who answered, or the child who withdrew it. */
   decidedBy: actorField.nullable(),
   decidedAt: instantField.nullable(),
   reason: z.string(),
   /** While an order waits for the market: when it opens. */
   waitsUntil: instantField.nullable(),
-  /** What a fulfilled request came to. An order can fill in part. */
+  /** What a fulfilled request came to. */
   filledCents: centsField.nullable(),
+  /** The order ended before all of it had traded. */
+  filledInPart: z.boolean(),
   createdAt: instantField,
 });
 export type Request = RecordOf<typeof Requests>;

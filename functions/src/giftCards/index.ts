@@ -6,9 +6,9 @@ import { markGiftCard, revealGiftCode } from './wallet';
 
 export const giftCards: Feature<typeof giftCardsCalls> = {
   calls: {
-    listBrands: { run: ({ world }) => listBrands(world) },
+    listBrands: { run: ({ reader }) => listBrands(reader) },
     requestGiftCard: {
-      run: (scope, input) => ask(scope, draftGiftCard(scope.world, input)),
+      run: (scope, input) => ask(scope, draftGiftCard(scope.reader, input)),
     },
     revealGiftCode: {
       run: ({ reader }, input) => revealGiftCode(reader, input),

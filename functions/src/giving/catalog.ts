@@ -1,19 +1,19 @@
 import type { CheckedInput } from '../../../domain/calls';
 import { HOUR } from '../../../domain/days';
+import type { Reader } from '../core/reader';
 import { needGateway, refuse } from '../core/refuse';
-import type { World } from '../core/world';
 import type { Draft } from '../requests/open';
 import { sharedList } from '../requests/providerAnswers';
 
 const CHARITIES = { name: 'charities', freshMs: 6 * HOUR };
 
-export async function listCharities(world: World) {
-  const gateway = needGateway(world, 'giving');
-  return sharedList(world, CHARITIES, () => gateway.charities());
+export async function listCharities(reader: Reader) {
+  const gateway = needGateway(reader.world, 'giving');
+  return sharedList(reader, CHARITIES, () => gateway.charities());
 }
 
 export async function draftDonation(
-  world: World,
+  reader: Reader,
   {
     operationId,
     childId,
@@ -21,7 +21,7 @@ export async function draftDonation(
     amountCents,
   }: CheckedInput<'requestDonation'>,
 ): Promise<Draft> {
-  const charities = await listCharities(world);
+  const charities = await listCharities(reader);
   const { name } =
     charities.find(({ id }) => id === charityId) ?? refuse('notFound');
   return {

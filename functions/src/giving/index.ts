@@ -5,9 +5,9 @@ import { draftDonation, listCharities } from './catalog';
 
 export const giving: Feature<typeof givingCalls> = {
   calls: {
-    listCharities: { run: ({ world }) => listCharities(world) },
+    listCharities: { run: ({ reader }) => listCharities(reader) },
     requestDonation: {
-      run: (scope, input) => ask(scope, draftDonation(scope.world, input)),
+      run: (scope, input) => ask(scope, draftDonation(scope.reader, input)),
     },
   },
 };

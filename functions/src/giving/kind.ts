@@ -25,7 +25,7 @@ export const donationKind: Kind = {
           ...charities.filter(charity => charity !== earlier),
         ],
       });
-      return amountCents;
+      return { filledCents: amountCents };
     },
   }),
 };

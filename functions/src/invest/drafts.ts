@@ -7,10 +7,10 @@ import { holdingAt } from './holdings';
 import { quoteStocks } from './market';
 
 export async function draftPurchase(
-  { world, family }: MemberScope,
+  { reader, family }: MemberScope,
   { operationId, childId, symbol, amountCents }: CheckedInput<'requestStock'>,
 ): Promise<Draft> {
-  const [quote = refuse('notFound')] = await quoteStocks(world, [symbol]);
+  const [quote = refuse('notFound')] = await quoteStocks(reader, [symbol]);
   return {
     id: operationId,
     childId,
@@ -22,18 +22,19 @@ export async function draftPurchase(
 }
 
 export async function draftSale(
-  { world, reader }: MemberScope,
+  { reader }: MemberScope,
   { operationId, amountCents, ...place }: CheckedInput<'sellStock'>,
 ): Promise<Draft> {
   const [holding, [quote]] = await Promise.all([
     holdingAt(reader, place),
-    quoteStocks(world, [place.symbol]),
+    quoteStocks(reader, [place.symbol]),
   ]);
   // Shares that have lost their listing can still be given up, or they would block leaving.
   const worthCents = worthOf(holding.shares, quote?.priceCents ?? 0);
   const wanted = amountCents ?? worthCents;
   if (wanted > worthCents) {
-    refuse('worthLess', { worthCents }, 'amountCents');
+    const code = holding.shares === 0 ? 'noShares' : 'worthLess';
+    refuse(code, { worthCents }, 'amountCents');
   }
   return {
     id: operationId,

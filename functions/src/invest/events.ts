@@ -1,3 +1,4 @@
+import { cents } from '../../../domain/money';
 import { Children, Families } from '../../../domain/records/family';
 import { shares } from '../../../domain/shares';
 import type { Webhook } from '../core/feature';
@@ -37,6 +38,8 @@ async function payDividend(
     externalRef,
     legs: { broker: -amountCents, ...credit },
   });
+  const dividendCents = cents(holding.dividendCents + amountCents);
+  saveHolding(work, { ...holding, dividendCents });
 }
 
 /** Fills and splits each add or take away shares, so their order does not change the total. */

@@ -25,6 +25,7 @@ export async function holdingAt(
       name: symbol,
       shares: shares(0),
       costCents: ZERO,
+      dividendCents: ZERO,
     }
   );
 }

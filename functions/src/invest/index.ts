@@ -7,11 +7,11 @@ import { chartStock, quoteStocks, searchStocks } from './market';
 
 export const invest: Feature<typeof investCalls> = {
   calls: {
-    searchStocks: { run: ({ world }, { text }) => searchStocks(world, text) },
+    searchStocks: { run: ({ reader }, { text }) => searchStocks(reader, text) },
     quoteStocks: {
-      run: ({ world }, { symbols }) => quoteStocks(world, symbols),
+      run: ({ reader }, { symbols }) => quoteStocks(reader, symbols),
     },
-    chartStock: { run: ({ world }, input) => chartStock(world, input) },
+    chartStock: { run: ({ reader }, input) => chartStock(reader, input) },
     requestStock: {
       run: (scope, input) => ask(scope, draftPurchase(scope, input)),
     },

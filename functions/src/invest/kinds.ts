@@ -52,7 +52,10 @@ export const stockBuyKind: Kind = {
         shares: shares(holding.shares + fill.shares),
         costCents: cents(holding.costCents + fill.amountCents),
       });
-      return fill.amountCents;
+      return {
+        filledCents: fill.amountCents,
+        filledInPart: fill.amountCents < request.amountCents,
+      };
     },
   }),
 };
@@ -101,7 +104,10 @@ export const stockSellKind: Kind = {
         externalRef,
         legs: { broker: -amountCents, [holding.area]: amountCents },
       });
-      return amountCents;
+      const filledInPart = request.payload.sellAll
+        ? sold < holding.shares
+        : amountCents < request.amountCents;
+      return { filledCents: amountCents, filledInPart };
     },
   }),
 };

@@ -77,7 +77,9 @@ export async function decideRequest(
   }
   await checkRequest(work, request);
   await debit(work, request, actor);
-  tellChild('requestApproved');
+  if (!request.byParent) {
+    tellChild('requestApproved');
+  }
   if (KINDS[request.kind].provider) {
     enqueue(work, placeOrder, { requestId });
     return close(work, request, { ...answer, status: 'approved' });

@@ -24,7 +24,7 @@ export interface Provider<Order = unknown, Receipt = unknown> {
     request: Request,
     receipt: Receipt,
     reference: string,
-  ): Promise<Cents>;
+  ): Promise<{ filledCents: Cents; filledInPart?: boolean }>;
 }
 
 /** Types an order and its receipt by the gateway that they go through. */

@@ -28,10 +28,11 @@ export type Draft = Pick<Request, 'id' | 'childId' | 'kind' | 'amountCents'> &
 // Asking and withdrawing, over and over, would otherwise flood a parent's phone.
 const ASKING = { name: 'requests', max: MAX_REQUESTS_A_DAY, windowMs: DAY };
 
-const addRequest = (work: Work, draft: Draft) =>
+const addRequest = (work: Work, draft: Draft & { byParent?: true }) =>
   work.add(Requests, {
     fromArea: null,
     toArea: null,
+    byParent: false,
     ...draft,
     payload: { item: '', name: '', sellAll: false, ...draft.payload },
     status: 'pending',
@@ -40,6 +41,7 @@ const addRequest = (work: Work, draft: Draft) =>
     reason: '',
     waitsUntil: null,
     filledCents: null,
+    filledInPart: false,
     createdAt: work.now,
   });
 
@@ -83,7 +85,7 @@ export async function ask(scope: MemberScope, drafting: Promise<Draft>) {
     const draft = await drafting;
     const requestId = draft.id;
     if (actor.role === 'parent') {
-      addRequest(work, draft);
+      addRequest(work, { ...draft, byParent: true });
       await decideRequest(work, { requestId, decision: 'approve', actor });
     } else {
       await openRequest(work, draft);

@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit';
 import { HOUR, MINUTE } from '../../../domain/days';
-import { cents, type Cents } from '../../../domain/money';
+import { cents } from '../../../domain/money';
 import { Requests, type Request } from '../../../domain/records/requests';
 import { Reader } from '../core/reader';
 import { needGateway } from '../core/refuse';
@@ -21,9 +21,15 @@ export const requestIdIn = (key: string) => key.slice(key.lastIndexOf('_') + 1);
 /** Gives back whatever was debited for an order that has ended and was not spent on it. */
 async function refundRest(
   work: Work,
-  { id, childId, fromArea, amountCents: debited, payload }: Request,
+  {
+    id,
+    childId,
+    fromArea,
+    amountCents: debited,
+    filledCents,
+    payload,
+  }: Request,
   provider: Provider,
-  filledCents: Cents | null,
 ) {
   const amountCents = cents(debited - (filledCents ?? 0));
   if (!fromArea || amountCents === 0) {
@@ -58,7 +64,7 @@ async function record(
     return;
   }
   const filled = answer.status === 'succeeded';
-  const filledCents = filled
+  const fill = filled
     ? await provider.receive(work, request, answer.receipt, answer.reference)
     : null;
   if (request.fromArea) {
@@ -70,13 +76,13 @@ async function record(
         : { status: 'failed', reason: 'orderRejected' },
     );
   }
-  await refundRest(work, request, provider, filledCents);
   const ended = work.put(Requests, {
     ...request,
     status: filled ? 'fulfilled' : 'failed',
-    filledCents,
+    ...fill,
     waitsUntil: null,
   });
+  await refundRest(work, ended, provider);
   notifyChild(
     work,
     request.childId,

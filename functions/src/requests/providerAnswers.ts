@@ -1,10 +1,12 @@
+import { MAX_LOOKUPS_AN_HOUR } from '../../../domain/calls/requests';
+import { HOUR } from '../../../domain/days';
 import { ProviderAnswers } from '../../../domain/records/requests';
 import { describeFault } from '../core/faults';
 import { keyedHash } from '../core/hash';
-import { NO_FAMILY, Reader } from '../core/reader';
+import { countUse } from '../core/rateLimit';
+import { NO_FAMILY, type Reader } from '../core/reader';
 import { refuse } from '../core/refuse';
 import { transact } from '../core/work';
-import type { World } from '../core/world';
 
 /** One kind of thing that providers are asked, and for how long an answer serves every family. */
 export interface Topic {
@@ -12,14 +14,25 @@ export interface Topic {
   freshMs: number;
 }
 
+const LOOKUPS = { name: 'lookups', max: MAX_LOOKUPS_AN_HOUR, windowMs: HOUR };
+
+/** All families draw on one quota at each provider, so no one family may use it up. */
+async function countLookup({ world, familyId }: Reader) {
+  if (
+    await transact(world, NO_FAMILY, work => countUse(work, LOOKUPS, familyId))
+  ) {
+    refuse('lookedTooOften');
+  }
+}
+
 /** One answer for each key. `fetch` gets the keys that have no fresh one, and answers in their order. */
 export async function sharedAnswers<Answer>(
-  world: World,
+  reader: Reader,
   { name, freshMs }: Topic,
   keys: string[],
   fetch: (missing: string[]) => Promise<Answer[]>,
 ): Promise<Answer[]> {
-  const reader = new Reader(world, NO_FAMILY);
+  const { world } = reader;
   const entries = await Promise.all(
     keys.map(async key => {
       const id = keyedHash(world, name, key);
@@ -33,6 +46,7 @@ export async function sharedAnswers<Answer>(
   );
   const missing = entries.filter(({ json }) => !json);
   if (missing.length > 0) {
+    await countLookup(reader);
     const answers = await fetch(missing.map(({ key }) => key)).catch(error => {
       world.report('providerDown', { name, fault: describeFault(error) });
       return refuse('providerDown');
@@ -51,11 +65,11 @@ export async function sharedAnswers<Answer>(
 
 /** A list that is fetched and kept whole. */
 export const sharedList = async <Item>(
-  world: World,
+  reader: Reader,
   topic: Topic,
   fetch: () => Promise<Item[]>,
   key = '',
 ): Promise<Item[]> =>
   (
-    await sharedAnswers(world, topic, [key], async () => [await fetch()])
+    await sharedAnswers(reader, topic, [key], async () => [await fetch()])
   ).flat();
