@@ -15,7 +15,7 @@ import {
 } from '../theme/scales';
 import { useAppTheme } from '../theme/useAppTheme';
 import { CountBadge } from './CountBadge';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -23,6 +23,12 @@ const ACTION_SIZE = 70;
 
 /** How far the centre button stands above the bar, and so over the screen. */
 export const TAB_ACTION_RISE = 18;
+
+/** For a tab's `tabBarIcon`. */
+export const tabIcon =
+  (name: IconName) =>
+  ({ color }: { color: string }) =>
+    <Icon name={name} color={color} />;
 
 interface TabProps {
   label: string;

@@ -4,8 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon, type IconName } from '../../components/Icon';
-import { TabBar } from '../../components/TabBar';
+import { TabBar, tabIcon } from '../../components/TabBar';
 import { lazyScreen } from '../../navigation/lazyScreen';
 import { ParentHomeScreen } from './ParentHomeScreen';
 import { QuickActionsSheet } from './QuickActionsSheet';
@@ -17,11 +16,6 @@ const Tabs = createBottomTabNavigator<ParentTabParams>();
 const ChoresScreen = lazyScreen(() => import('../Chores/ChoresScreen'));
 const ApprovalsScreen = lazyScreen(() => import('./ApprovalsScreen'));
 const ActivityScreen = lazyScreen(() => import('../Activity/ActivityScreen'));
-
-const tabIcon =
-  (name: IconName) =>
-  ({ color }: { color: string }) =>
-    <Icon name={name} color={color} />;
 
 function ParentTabBar(props: BottomTabBarProps) {
   const { t } = useTranslation();

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { useChild } from '../../hooks/useFamily';
+import { useSession } from '../../hooks/useSession';
+import type { ScreenProps } from '../../navigation/types';
+import { CardSummary } from '../Card/CardSummary';
+import { MyRequestsButton } from '../Requests/MyRequestsButton';
+import { OpenRequests } from '../Requests/OpenRequests';
+import { OwnedGiftCards } from './OwnedGiftCards';
+import { OwnedStock } from './OwnedStock';
+
+export default function WalletScreen({ route }: ScreenProps<'Wallet'>) {
+  const { t } = useTranslation();
+  const { childId } = route.params;
+  const { role } = useSession();
+  const name = useChild(childId).data?.displayName ?? '';
+  return (
+    <Screen
+      title={t(`spend.wallet.title.${role}`, { name })}
+      actions={role === 'child' && <MyRequestsButton />}
+    >
+      <OpenRequests
+        childId={childId}
+        only={({ status }) => status === 'approved'}
+      />
+      <OwnedGiftCards childId={childId} />
+      <OwnedStock childId={childId} />
+      <Section title={t('spend.wallet.card')}>
+        <CardSummary childId={childId} />
+      </Section>
+    </Screen>
+  );
+}
