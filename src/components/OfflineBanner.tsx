@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatInstant } from '../hooks/useFormatInstant';
 import { useAppSelector } from '../hooks/useStore';
 import { selectConnection } from '../store/connection';
+import { selectAsOf } from '../store/live';
 import { Banner } from './Banner';
 
 /** Says how old the figures are, for as long as they come from the cache. */
@@ -10,7 +11,7 @@ export function OfflineBanner() {
   const formatInstant = useFormatInstant();
   const connection = useAppSelector(selectConnection);
   const asOf = useAppSelector(state =>
-    connection === 'online' ? null : state.live.asOf,
+    connection === 'online' ? null : selectAsOf(state),
   );
   if (asOf === null) {
     return null;

@@ -2,9 +2,9 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import type { Api } from '../api/api';
 import type { Firebase } from '../api/firebase';
 import type { Platform } from '../services/platform';
-import { connectionChanged, selectConnection } from './connection';
+import { keepAsOfCurrent } from './asOf';
+import { connectionChanged } from './connection';
 import { recoverConnection, saveChanges } from './effects';
-import { stillCurrent } from './live';
 import { clearRemindersOnLeaving } from './reminders';
 import { rootReducer } from './rootReducer';
 import { restore } from './signIn';
@@ -52,11 +52,7 @@ export const start =
       platform.watchNetwork(network =>
         dispatch(connectionChanged({ network })),
       ),
-      platform.clock.watch(() => {
-        if (selectConnection(getState()) === 'online') {
-          dispatch(stillCurrent(platform.clock.now()));
-        }
-      }),
+      dispatch(keepAsOfCurrent()),
     ];
     return () => stops.forEach(stop => stop());
   };

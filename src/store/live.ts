@@ -2,10 +2,14 @@ import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import * as z from 'zod';
 import { ALL_COLLECTIONS } from '../../domain/allCollections';
 import type { Stored } from '../../domain/collections';
+import { instantField } from '../../domain/fields';
 import type { Source } from '../api/api';
 
 /** Results that no screen is watching are kept, up to this many, for the next visit. */
 const MAX_ENTRIES = 60;
+
+/** A damaged time beyond this could not be shown as a date. */
+const LAST_INSTANT = Date.UTC(9999, 0);
 
 export const keyOf = ({ collection, ...selection }: Source) =>
   `${collection.name} ${JSON.stringify(selection)}`;
@@ -26,15 +30,18 @@ interface LiveState {
   /** The last rows that the server gave for each source, least recently updated first. */
   entries: Record<string, Stored[]>;
   failed: Record<string, boolean>;
-  /** When the server was last known to agree with `entries`. */
-  asOf: number | null;
+  /** When the server was last known to agree with each entry. */
+  asOf: Record<string, number>;
+  /** The entries that screens are showing. */
+  watched: string[];
   expectations: (Expectation & { callId: string })[];
 }
 
 const initialState: LiveState = {
   entries: {},
   failed: {},
-  asOf: null,
+  asOf: {},
+  watched: [],
   expectations: [],
 };
 
@@ -52,7 +59,7 @@ function soundEntries(entries: Record<string, unknown>) {
 export const liveSchema = z
   .object({
     entries: z.record(z.string(), z.unknown()).transform(soundEntries),
-    asOf: z.number().nullable(),
+    asOf: z.record(z.string(), instantField.max(LAST_INSTANT)),
   })
   .transform((saved): LiveState => ({ ...initialState, ...saved }));
 
@@ -90,19 +97,25 @@ export const liveSlice = createSlice({
       delete state.entries[key];
       delete state.failed[key];
       state.entries[key] = reuse(before, rows);
-      state.asOf = at;
+      state.asOf[key] = at;
     },
     listenerFailed(state, { payload: key }: PayloadAction<string>) {
       state.failed[key] = true;
     },
-    trimmed(state, { payload: watched }: PayloadAction<string[]>) {
+    watchedChanged(state, { payload: watched }: PayloadAction<string[]>) {
+      state.watched = watched;
       const idle = Object.keys(state.entries).filter(
         key => !watched.includes(key),
       );
-      idle.slice(0, -MAX_ENTRIES).forEach(key => delete state.entries[key]);
+      for (const key of idle.slice(0, -MAX_ENTRIES)) {
+        delete state.entries[key];
+        delete state.asOf[key];
+      }
     },
     stillCurrent(state, { payload: at }: PayloadAction<number>) {
-      state.asOf = at;
+      for (const key of state.watched.filter(one => one in state.entries)) {
+        state.asOf[key] = at;
+      }
     },
     expected(
       state,
@@ -119,13 +132,21 @@ export const liveSlice = createSlice({
       }
     },
   },
+  selectors: {
+    /** The time of the oldest thing that screens are showing, or null if they show nothing yet. */
+    selectAsOf({ watched, asOf }) {
+      const times = watched.flatMap(key => asOf[key] ?? []);
+      return times.length > 0 ? Math.min(...times) : null;
+    },
+  },
 });
 
 export const {
   rowsArrived,
   listenerFailed,
-  trimmed,
+  watchedChanged,
   stillCurrent,
   expected,
   unexpected,
 } = liveSlice.actions;
+export const { selectAsOf } = liveSlice.selectors;

@@ -1,7 +1,7 @@
 import { Families } from '../../domain/records/family';
 import type { Observer, Source } from '../api/api';
 import { connectionChanged } from './connection';
-import { keyOf, listenerFailed, rowsArrived, trimmed } from './live';
+import { keyOf, listenerFailed, rowsArrived, watchedChanged } from './live';
 import { signOut } from './signIn';
 import type { Subscription, Thunk } from './types';
 
@@ -44,17 +44,22 @@ export const watch =
   (familyId: string, source: Source): Thunk<() => void> =>
   (dispatch, _, { subscriptions }) => {
     const key = keyOf(source);
+    const noteWatched = () =>
+      dispatch(watchedChanged([...subscriptions.keys()]));
     const subscription =
       subscriptions.get(key) ?? dispatch(subscribe(familyId, source, key));
-    subscriptions.set(key, subscription);
     subscription.users += 1;
+    if (!subscriptions.has(key)) {
+      subscriptions.set(key, subscription);
+      noteWatched();
+    }
 
     function release() {
       subscription.users -= 1;
       if (subscription.users === 0 && subscriptions.get(key) === subscription) {
         subscription.stop();
         subscriptions.delete(key);
-        dispatch(trimmed([...subscriptions.keys()]));
+        noteWatched();
       }
     }
     return () => {
