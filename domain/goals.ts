@@ -1,9 +1,8 @@
 import { clamp, mean, range, sortBy } from 'es-toolkit';
 import * as z from 'zod';
 import { amountField, textField, typedAmount } from './fields';
-import { splitPay } from './money';
-import { weeklyInterest } from './payday/interest';
-import { splitOf, type Child } from './records/family';
+import { growthOfSave } from './payday/interest';
+import type { Child } from './records/family';
 import type { Goal } from './records/goals';
 
 // A child writes goals directly, so firestore.rules holds the same limits.
@@ -59,7 +58,7 @@ export function goalProgress(
 /** How many of the latest pay slips say what a child's chores usually bring. */
 export const USUAL_PAY_SLIPS = 4;
 /** Two years. */
-export const MAX_PAYDAYS_AHEAD = 104;
+const MAX_PAYDAYS_AHEAD = 104;
 
 /** A week's allowance and chore pay. Bonuses are left out, since nobody can count on one. */
 export const usualPay = (child: Child, choreWeeks: readonly number[]) =>
@@ -69,13 +68,10 @@ export const usualPay = (child: Child, choreWeeks: readonly number[]) =>
 export function paydaysUntil(
   neededCents: number,
   child: Child,
-  { saveCents, payCents }: { saveCents: number; payCents: number },
+  now: { saveCents: number; payCents: number },
 ) {
-  for (let paydays = 0; paydays <= MAX_PAYDAYS_AHEAD; paydays++) {
-    if (saveCents >= neededCents) {
-      return paydays;
-    }
-    const interest = weeklyInterest(saveCents, child.interestBasisPoints);
-    saveCents += splitPay(payCents + interest, splitOf(child)).save;
-  }
+  const paydays = growthOfSave(child, now, MAX_PAYDAYS_AHEAD).findIndex(
+    ({ saveCents }) => saveCents >= neededCents,
+  );
+  return paydays < 0 ? undefined : paydays;
 }

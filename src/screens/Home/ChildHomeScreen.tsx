@@ -1,42 +1,41 @@
 import { ageBandOn } from '../../../domain/chores/ageBand';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
+import { Stack } from '../../components/Stack';
 import { useToday } from '../../hooks/useClock';
 import { useChild } from '../../hooks/useFamily';
 import { useSession } from '../../hooks/useSession';
 import { TodayChores } from '../Chores/TodayChores';
-import { BonusNotes } from '../Money/BonusNotes';
-import { SwitchChildButton } from '../SignIn/SwitchChildButton';
 import { NextGoal } from '../Goals/NextGoal';
+import { BonusNotes } from '../Money/BonusNotes';
 import { NewPaySlip } from '../Payday/NewPaySlip';
 import { PaydayCountdown } from '../Payday/PaydayCountdown';
+import { SwitchChildButton } from '../SignIn/SwitchChildButton';
 import { Balances } from './Balances';
 import { EarningsCard } from './EarningsCard';
 import { Shortcuts, type Shortcut } from './Shortcuts';
+import { Sleeps } from './Sleeps';
 import { useGreeting } from './useGreeting';
 import { useNoticePermission } from './useNoticePermission';
 
-const PICTURE_SHORTCUTS: Shortcut[] = [
-  'MoveMoney',
-  'SpendHub',
-  'Wallet',
-  'Goals',
-  'MyWeek',
-  'PaySlips',
-];
-const SHORTCUTS: Shortcut[] = [...PICTURE_SHORTCUTS, 'MoneyHistory', 'Report'];
+const MONEY: Shortcut[] = ['MoveMoney', 'SpendHub', 'Wallet', 'Goals'];
+const RECORDS: Shortcut[] = ['MyWeek', 'PaySlips', 'MoneyHistory', 'Report'];
+const PICTURES: Shortcut[] = [...MONEY, 'MyWeek', 'PaySlips'];
 
 function ReadersHome({ childId }: { childId: string }) {
   return (
     <>
       <NewPaySlip childId={childId} />
       <Balances childId={childId} />
-      <PaydayCountdown childId={childId} />
+      <Shortcuts childId={childId} screens={MONEY} />
       <BonusNotes childId={childId} />
       <TodayChores childId={childId} />
-      <EarningsCard childId={childId} />
+      <Stack>
+        <PaydayCountdown childId={childId} />
+        <EarningsCard childId={childId} />
+      </Stack>
       <NextGoal childId={childId} />
-      <Shortcuts childId={childId} screens={SHORTCUTS} />
+      <Shortcuts childId={childId} screens={RECORDS} />
     </>
   );
 }
@@ -45,11 +44,13 @@ function ReadersHome({ childId }: { childId: string }) {
 function PictureHome({ childId }: { childId: string }) {
   return (
     <>
+      <NewPaySlip childId={childId} />
       <Balances childId={childId} pictures />
-      <BonusNotes childId={childId} />
       <TodayChores childId={childId} pictures />
+      <Sleeps childId={childId} />
+      <BonusNotes childId={childId} />
       <NextGoal childId={childId} large />
-      <Shortcuts childId={childId} screens={PICTURE_SHORTCUTS} large />
+      <Shortcuts childId={childId} screens={PICTURES} large />
     </>
   );
 }

@@ -19,6 +19,7 @@ export function ParentHomeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const children = useChildren();
+  const hasChildren = Boolean(children.data?.length);
   const prompted = useFirstChildPrompt();
   return (
     <Screen
@@ -35,11 +36,11 @@ export function ParentHomeScreen() {
       <DeviceLocks />
       {prompted && <NoticesOffBanner />}
       <FamilyBalance />
-      <WaitingCard />
+      {hasChildren && <WaitingCard />}
       <FirstSteps />
       <Loaded live={children} rows={2}>
         {all =>
-          all.length > 0 && (
+          hasChildren && (
             <Section
               title={t('home.children.title')}
               action={{
@@ -55,7 +56,7 @@ export function ParentHomeScreen() {
           )
         }
       </Loaded>
-      <AccountReminders />
+      {hasChildren && <AccountReminders />}
     </Screen>
   );
 }
