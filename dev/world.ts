@@ -16,6 +16,8 @@ export function createDevWorld(app: App, outside: Omit<Outside, 'db'>) {
     secrets: { hashKey: 'dev-hash-key', giftCodeKey: 'dev-gift-code-key' },
     gateways: { ...standIns.gateways },
     phoneCountries: ['US'],
+    // On the emulator a transaction's query locks its collection in every family, not just its own.
+    jobConcurrency: 1,
     report: (event, details) => console.error(event, JSON.stringify(details)),
   };
   return { world, standIns };

@@ -22,6 +22,7 @@ const world = once(
     // The operator's vendor adapters go here: see docs/gateways.md.
     gateways: {},
     phoneCountries: phoneCountries.value(),
+    jobConcurrency: 10,
     report: (event, details) => logError(event, { event, ...details }),
   }),
 );

@@ -17,6 +17,8 @@ export interface World {
   gateways: Partial<Gateways>;
   /** The countries, such as "US", whose numbers may be sent a code or an invite. */
   phoneCountries: readonly string[];
+  /** How many of a job's families or outbox entries one instance works on at once. */
+  jobConcurrency: number;
   /** Tells the operator of a fault. Details are ids and amounts, never personal data. */
   report(event: string, details: Record<string, unknown>): void;
 }

@@ -18,7 +18,6 @@ import { advanceFamily } from './advanceFamily';
 
 const MAX_DUE_PER_SWEEP = 10_000;
 const JOB_SIZE = 50;
-const JOB_CONCURRENCY = 10;
 
 const QUEUES = {
   schedules: { collection: Schedules, run: advanceFamily },
@@ -47,7 +46,7 @@ export async function sweep(world: World) {
 
 /** Whatever fails here is still due, so the next sweep hands it out again. */
 export async function runJob(world: World, { id: jobId, queue, ids }: Job) {
-  const limit = pLimit(JOB_CONCURRENCY);
+  const limit = pLimit(world.jobConcurrency);
   await Promise.all(
     ids.map(id =>
       limit(QUEUES[queue].run, world, id).catch(error =>
