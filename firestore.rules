@@ -74,7 +74,7 @@ service cloud.firestore {
           return goal.keys().hasOnly(['id', 'childId', 'name', 'icon', 'targetCents', 'rank', 'createdAt'])
             && goal.id == goalId
             && goal.childId == request.auth.uid
-            && goal.name is string && goal.name.trim().size() > 0 && goal.name.size() <= 40
+            && goal.name.trim().size() > 0 && goal.name.size() <= 40
             && goal.icon.matches('[a-z-]{1,40}')
             && goal.targetCents is int && goal.targetCents >= 100 && goal.targetCents <= 1000000
             && goal.rank is int && goal.rank >= -1000000 && goal.rank <= 1000000

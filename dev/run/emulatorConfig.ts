@@ -40,9 +40,10 @@ export async function prepareCliFolder(appPort: number) {
     // Otherwise functions are discovered through a server on a random port.
     FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
     FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+    // The emulator logs a long stack trace for each refusal, which costs more than the request.
     JAVA_TOOL_OPTIONS:
       process.env.JAVA_TOOL_OPTIONS ??
-      '-Xmx1g -XX:+UseSerialGC -XX:TieredStopAtLevel=1',
+      '-Xmx1g -XX:+UseSerialGC -XX:TieredStopAtLevel=1 -XX:-StackTraceInThrowable',
   };
   return { folder, env };
 }
