@@ -106,6 +106,23 @@ module.exports = {
     without(timeZoneCode, 'firebase', 'server', 'react'),
     without(['functions/src/**'], 'firebase', 'react'),
     onHermes,
+    {
+      files: ['dev/simulation/audit/**'],
+      rules: {
+        '@typescript-eslint/no-restricted-imports': [
+          'error',
+          {
+            patterns: [
+              {
+                group: ['../*'],
+                allowTypeImports: true,
+                message: 'The auditor shares no logic with what it audits.',
+              },
+            ],
+          },
+        ],
+      },
+    },
     { files: ['test/**'], env: { jest: true } },
   ],
 };

@@ -37,13 +37,10 @@ export function createLocalDriver(
     newId(),
   );
 
-  const deliver: Driver['deliver'] = async (name, request) =>
-    webhooks[name]?.handle(world, request) ?? { status: 404 };
-
   const { world, standIns } = createDevWorld(app, {
     now: () => now,
     baseUrl: 'http://127.0.0.1',
-    deliver,
+    deliver: (name, request) => driver.deliver(name, request),
   });
   world.report = (event, details) => driver.reports.push({ event, details });
 
@@ -51,7 +48,8 @@ export function createLocalDriver(
     world,
     controls: standIns.controls,
     reports: [],
-    deliver,
+    deliver: async (name, request) =>
+      webhooks[name]?.handle(world, request) ?? { status: 404 },
     async call<N extends CallName>(as: SignIn | null, name: N, input: unknown) {
       const body = overTheWire(input);
       const result = await dispatchCall(world, {
