@@ -8,7 +8,7 @@ export function Phone({ device, title }: { device: string; title: string }) {
           Open in a tab
         </a>
       </figcaption>
-      <iframe title={title} src={address} />
+      <iframe name={device} title={title} src={address} />
     </figure>
   );
 }

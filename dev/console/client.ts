@@ -1,3 +1,5 @@
+import type { SignIn } from '../../domain/session';
+import type { DemoPerson } from '../demo/people';
 import type { Milestone } from '../functions/milestones';
 import type { Controls } from '../standIns';
 
@@ -34,6 +36,8 @@ export function createConsoleClient(functionsUrl: string) {
     clockOffset: () => request<number>('clock'),
     setClock: (to: number) => request<number>('clock', { to }),
     nextMilestone: (name: Milestone) => request<number>('milestone', { name }),
+    demoFamilyCode: () => request<string | undefined>('demo'),
+    demoSignIn: (who: DemoPerson) => request<SignIn>('demo', { who }),
     sweep: () => request<void>('sweep', {}),
     controls: byName(standIn =>
       byName(

@@ -3,6 +3,7 @@ import { onRequest } from 'firebase-functions/https';
 import type { World } from '../../functions/src/core/world';
 import { sweep } from '../../functions/src/schedule/sweep';
 import { clockOffset, setClock } from '../clock';
+import { demoLogins, demoSignIn } from '../demo/logins';
 import type { StandIns } from '../standIns';
 import { nextMilestone } from './milestones';
 
@@ -25,6 +26,12 @@ export function createDevConsole(world: World, standIns: StandIns) {
   });
   routes.post('/milestone', async (request, response) => {
     response.json({ result: await nextMilestone(world, request.body.name) });
+  });
+  routes.get('/demo', async (_request, response) => {
+    response.json({ result: (await demoLogins(world))?.familyCode });
+  });
+  routes.post('/demo', async (request, response) => {
+    response.json({ result: await demoSignIn(world, request.body.who) });
   });
   routes.post('/sweep', async (_request, response) => {
     response.json({ result: await sweep(world) });

@@ -2,6 +2,8 @@ import { once } from 'node:events';
 import { mkdir } from 'node:fs/promises';
 import { sweep } from '../../functions/src/schedule/sweep';
 import { urlsFrom } from '../addresses';
+import { demoLogins, keepLogins } from '../demo/logins';
+import { seedDemoFamily } from '../demo/seed';
 import { createRemoteDriver } from '../driver/remote';
 import { poll } from '../poll';
 import { startBackend } from './backend';
@@ -19,10 +21,17 @@ await script(async () => {
   const port = devPort();
   await mkdir(dataFolder, { recursive: true });
   const backend = await startBackend({ port, dataFolder });
-  await Promise.all([backend.warmUp(), serveWeb('dev', port)]);
+  await backend.warmUp();
   await backend.rebuildOnChange();
 
   const driver = createRemoteDriver();
+  if (!(await demoLogins(driver.world))) {
+    console.log('Living the demo family’s first three weeks…');
+    // A first run that was stopped half way left half a family behind.
+    await driver.wipe();
+    await keepLogins(driver.world, await seedDemoFamily(driver, Date.now()));
+  }
+  await serveWeb('dev', port);
   atEnd(poll(() => sweep(driver.world), SWEEP_PAUSE_MS));
 
   const { app } = urlsFrom(port);
@@ -30,7 +39,7 @@ await script(async () => {
 TidyPenny is ready.
 
   App      ${app}
-  Console  ${app}/console  (texts and sign-in codes, checkouts, the clock)
+  Console  ${app}/console  (demo logins, texts and codes, checkouts, the clock)
 
 Ctrl-C stops everything and keeps the data in ${dataFolder}/.`);
 
