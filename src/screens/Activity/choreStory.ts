@@ -13,14 +13,18 @@ const TONES = {
   missed: 'neutral',
 } as const;
 
-function whoDid({ status, submittedBy, decidedBy }: ChoreInstance) {
+function whoDid({
+  status,
+  submittedBy,
+  decidedBy,
+}: ChoreInstance): Story['by'] {
   if (decidedBy) {
-    const verdict = status === 'rejected' ? 'rejected' : 'approved';
-    return t(`activity.by.${verdict}`, { name: decidedBy.name });
+    return {
+      actor: decidedBy,
+      did: status === 'rejected' ? 'rejected' : 'approved',
+    };
   }
-  return submittedBy
-    ? t('activity.by.ticked', { name: submittedBy.name })
-    : undefined;
+  return submittedBy ? { actor: submittedBy, did: 'ticked' } : undefined;
 }
 
 export function choreStory(chore: ChoreInstance): Story {

@@ -1,4 +1,5 @@
 import type { ComponentProps } from 'react';
+import type { Actor } from '../../../domain/records/family';
 import type { Amount } from '../../components/Amount';
 import type { IconName } from '../../components/Icon';
 import type { Tag } from '../../components/Tag';
@@ -9,8 +10,8 @@ export interface Story {
   icon: IconName;
   tone: Tone;
   title: string;
-  /** Such as "Approved by Dana". Missing when the schedule or a provider did it. */
-  by?: string;
+  /** Missing when the schedule or a provider did it. */
+  by?: { actor: Actor; did: 'plain' | 'approved' | 'rejected' | 'ticked' };
   amount: Pick<
     ComponentProps<typeof Amount>,
     'cents' | 'signed' | 'voided' | 'muted'

@@ -61,13 +61,14 @@ function statusOf({ status, legs }: Transaction): Story['status'] {
 function notesOf(transaction: Transaction) {
   const { type, memo, reason, legs } = transaction;
   const parts = mapValues(areaChangesOf(transaction), part => Math.abs(part));
+  const isSplit =
+    type !== 'transfer' && compact(Object.values(parts)).length > 1;
   const owed = legs.find(leg => leg.account === 'owed')?.cents ?? 0;
   return compact([
     memo &&
       WITH_MESSAGE.includes(type) &&
       t('activity.quoted', { words: memo }),
-    (type === 'payday' || compact(Object.values(parts)).length > 1) &&
-      t('activity.parts', parts),
+    (type === 'payday' || isSplit) && t('activity.parts', parts),
     owed < 0 && t('activity.nowOwed', { owedCents: -owed }),
     owed > 0 &&
       type !== 'transfer' &&
@@ -88,11 +89,7 @@ export function transactionStory(transaction: Transaction): Story {
       fromArea,
       toArea,
     }),
-    by: actor
-      ? t(approved ? 'activity.by.approved' : 'activity.by.plain', {
-          name: actor.name,
-        })
-      : undefined,
+    by: actor ? { actor, did: approved ? 'approved' : 'plain' } : undefined,
     // A failed order keeps its minus, because its refund is a row too and the rows must add up.
     amount:
       change === 0

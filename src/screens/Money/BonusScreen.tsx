@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { bonusParts } from '../../../domain/bonuses';
@@ -16,7 +15,6 @@ import { ChoiceField } from '../../components/form/ChoiceField';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { TextField } from '../../components/form/TextField';
 import { Screen } from '../../components/Screen';
-import { useToast } from '../../components/Toast';
 import { useAreas, useFunds } from '../../hooks/useBalances';
 import { useMoneyCall } from '../../hooks/useCall';
 import { useFamily } from '../../hooks/useFamily';
@@ -28,6 +26,7 @@ import { MoneyFooter } from './MoneyFooter';
 import { RecentBonuses } from './RecentBonuses';
 import { ShortFunds } from './ShortFunds';
 import { typedCents } from './typedCents';
+import { useFinish } from './useFinish';
 
 const schema = z.object({
   amountCents: typedAmount(bonusAmount),
@@ -35,10 +34,9 @@ const schema = z.object({
   mode: z.enum(BONUS_MODES),
 });
 
-function BonusForm({ title, child, picker }: ChildFormProps) {
+function BonusForm({ child, picker }: ChildFormProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const toast = useToast();
+  const finish = useFinish();
   const { nextBuild } = useFamily();
   const funds = useFunds().data;
   const areas = useAreas(child.id).data;
@@ -74,16 +72,13 @@ function BonusForm({ title, child, picker }: ChildFormProps) {
           ? t(queued ? 'money.bonus.queue' : 'money.bonus.pay', words)
           : t('money.bonus.payBlank')
       }
-      onPress={submit(send, () => {
-        toast.show(
-          t(queued ? 'money.bonus.queued' : 'money.bonus.paid', words),
-        );
-        navigation.goBack();
-      })}
+      onPress={submit(send, () =>
+        finish(t(queued ? 'money.bonus.queued' : 'money.bonus.paid', words)),
+      )}
     />
   );
   return (
-    <Screen title={title} footer={footer}>
+    <Screen title={t('money.bonus.titleFor', words)} footer={footer}>
       {picker}
       <AmountField
         control={control}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { mapValues } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
@@ -11,7 +10,6 @@ import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { TextField } from '../../components/form/TextField';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { useToast } from '../../components/Toast';
 import { useAreas } from '../../hooks/useBalances';
 import { useMoneyCall } from '../../hooks/useCall';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -23,6 +21,7 @@ import { expectAreas } from './expectAreas';
 import { ForChild, type ChildFormProps } from './ForChild';
 import { MoneyFooter } from './MoneyFooter';
 import { typedCents } from './typedCents';
+import { useFinish } from './useFinish';
 
 /** An area that is left blank gives nothing. */
 const partOf = (area: Area | undefined) =>
@@ -33,8 +32,7 @@ const partOf = (area: Area | undefined) =>
 
 function CashOutForm({ title, child, picker }: ChildFormProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const toast = useToast();
+  const finish = useFinish();
   const areas = useAreas(child.id).data;
   const call = useMoneyCall('cashOut');
   const schema = z.object({
@@ -86,10 +84,7 @@ function CashOutForm({ title, child, picker }: ChildFormProps) {
           ? t('money.cashOut.nothing')
           : undefined
       }
-      onPress={form.submit(send, () => {
-        toast.show(t('money.cashOut.done', words));
-        navigation.goBack();
-      })}
+      onPress={form.submit(send, () => finish(t('money.cashOut.done', words)))}
     />
   );
   return (

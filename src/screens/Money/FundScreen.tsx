@@ -10,10 +10,11 @@ import {
 import { typedAmount } from '../../../domain/fields';
 import { newId } from '../../../domain/ids';
 import { plainAmount } from '../../../domain/money';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { AmountField } from '../../components/form/AmountField';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
 import { useCall } from '../../hooks/useCall';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { ScreenProps } from '../../navigation/types';
@@ -72,7 +73,13 @@ export default function FundScreen({ route, navigation }: ScreenProps<'Fund'>) {
   );
   return (
     <Screen title={t('money.fund.title')} footer={footer}>
-      <FundsHero hint={t('money.fund.about')} />
+      <FundsHero
+        hint={t('money.fund.about')}
+        action={{
+          label: t('money.withdraw.title'),
+          onPress: () => navigation.navigate('Withdraw'),
+        }}
+      />
       <PendingTopUps exceptId={operationId} onOpen={follow} />
       <AmountField
         control={form.control}
@@ -85,13 +92,12 @@ export default function FundScreen({ route, navigation }: ScreenProps<'Fund'>) {
         quickPicks={[1000, 2500, 5000, 10_000]}
       />
       <TopUpEffects amountCents={amountCents} />
-      <Banner icon="lock" text={t('money.fund.how')} />
-      <Button
-        variant="quiet"
-        icon="bank-minus"
-        label={t('money.withdraw.title')}
-        onPress={() => navigation.navigate('Withdraw')}
-      />
+      <Row gap="sm" align="flex-start">
+        <Icon name="lock" size={18} />
+        <Text variant="caption" muted>
+          {t('money.fund.how')}
+        </Text>
+      </Row>
     </Screen>
   );
 }

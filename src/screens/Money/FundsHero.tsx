@@ -1,9 +1,16 @@
 import { useTranslation } from 'react-i18next';
+import { Button, type ButtonProps } from '../../components/Button';
 import { HeroBalance } from '../../components/HeroBalance';
 import { Loaded } from '../../components/Loaded';
 import { useFunds } from '../../hooks/useBalances';
 
-export function FundsHero({ hint }: { hint: string }) {
+interface Props {
+  hint: string;
+  /** Offered while there is money. */
+  action: ButtonProps;
+}
+
+export function FundsHero({ hint, action }: Props) {
   const { t } = useTranslation();
   return (
     <Loaded live={useFunds()} rows={1}>
@@ -12,6 +19,9 @@ export function FundsHero({ hint }: { hint: string }) {
           label={t('money.familyBalance')}
           cents={balanceCents}
           hint={hint}
+          action={
+            balanceCents > 0 && <Button compact variant="quiet" {...action} />
+          }
         />
       )}
     </Loaded>

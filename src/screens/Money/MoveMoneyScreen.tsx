@@ -10,7 +10,6 @@ import { moveNeedsApproval, type Move } from '../../../domain/moves';
 import { Banner } from '../../components/Banner';
 import { AmountField } from '../../components/form/AmountField';
 import { Screen } from '../../components/Screen';
-import { useToast } from '../../components/Toast';
 import { useAreas } from '../../hooks/useBalances';
 import { useMoneyCall } from '../../hooks/useCall';
 import { useFamily } from '../../hooks/useFamily';
@@ -36,11 +35,14 @@ const picksUpTo = (balanceCents: number) =>
 function MoveForm({ title, child, picker }: ChildFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const toast = useToast();
   const areas = useAreas(child.id).data;
   const call = useMoneyCall('moveMoney');
   const [move, setMove] = useState<Move>({ from: 'spend', to: 'save' });
-  const [asked, setAsked] = useState<string>();
+  const [done, setDone] = useState<{
+    childId: string;
+    text: string;
+    asked: boolean;
+  }>();
   const { from, to } = move;
   const asking = moveNeedsApproval(useFamily(), useSession().role, from);
   const job = asking ? 'ask' : 'move';
@@ -54,7 +56,7 @@ function MoveForm({ title, child, picker }: ChildFormProps) {
 
   function send({ amountCents }: { amountCents: Cents }) {
     const changes = asking ? {} : { [from]: -amountCents, [to]: amountCents };
-    setAsked(undefined);
+    setDone(undefined);
     return call.run(
       { childId: child.id, ...move, amountCents },
       {
@@ -64,6 +66,10 @@ function MoveForm({ title, child, picker }: ChildFormProps) {
     );
   }
 
+  const myRequests = {
+    label: t('money.move.myRequests'),
+    onPress: () => navigation.navigate('MyRequests'),
+  };
   const footer = (
     <MoneyFooter
       call={call}
@@ -75,11 +81,12 @@ function MoveForm({ title, child, picker }: ChildFormProps) {
       onPress={form.submit(send, ({ requestId }, { amountCents }) => {
         call.renew();
         form.reset();
-        if (requestId) {
-          setAsked(t('money.move.askDone', { amountCents, to }));
-        } else {
-          toast.show(t('money.move.moveDone', { amountCents, to }));
-        }
+        const asked = requestId !== null;
+        const text = t(`money.move.${asked ? 'ask' : 'move'}Done`, {
+          amountCents,
+          to,
+        });
+        setDone({ childId: child.id, text, asked });
       })}
     />
   );
@@ -87,14 +94,11 @@ function MoveForm({ title, child, picker }: ChildFormProps) {
     <Screen title={title} footer={footer}>
       {picker}
       <Balances childId={child.id} />
-      {asked && (
+      {done?.childId === child.id && (
         <Banner
           variant="success"
-          text={asked}
-          action={{
-            label: t('money.move.myRequests'),
-            onPress: () => navigation.navigate('MyRequests'),
-          }}
+          text={done.text}
+          action={done.asked ? myRequests : undefined}
         />
       )}
       <MovePicker move={move} onChange={setMove} />

@@ -4,7 +4,6 @@ import { moveAmount } from '../../../domain/calls/money';
 import { typedAmount } from '../../../domain/fields';
 import { plainAmount } from '../../../domain/money';
 import { moneyEvents } from '../../../domain/queries/activity';
-import { Chip } from '../../components/Chip';
 import { AmountField } from '../../components/form/AmountField';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -34,6 +33,10 @@ export default function WithdrawScreen() {
   const call = useMoneyCall('withdrawFunds');
   const form = useSchemaForm(schema, { amountCents: '' });
   const amountCents = typedCents(form.watch('amountCents'));
+  const fillEverything = () =>
+    form.setValue('amountCents', plainAmount(balanceCents ?? 0), {
+      shouldValidate: true,
+    });
 
   const footer = (
     <MoneyFooter
@@ -58,7 +61,10 @@ export default function WithdrawScreen() {
   );
   return (
     <Screen title={t('money.withdraw.title')} footer={footer}>
-      <FundsHero hint={t('money.withdraw.about')} />
+      <FundsHero
+        hint={t('money.withdraw.about')}
+        action={{ label: t('money.withdraw.all'), onPress: fillEverything }}
+      />
       {balanceCents ? (
         <Stack>
           <AmountField
@@ -66,15 +72,6 @@ export default function WithdrawScreen() {
             name="amountCents"
             label={t('money.amount')}
             hint={t('money.withdraw.hint')}
-          />
-          <Chip
-            label={t('money.withdraw.all')}
-            selected={amountCents === balanceCents}
-            onPress={() =>
-              form.setValue('amountCents', plainAmount(balanceCents), {
-                shouldValidate: true,
-              })
-            }
           />
           {amountCents > 0 && amountCents <= balanceCents && !call.busy && (
             <WithdrawalPlan
