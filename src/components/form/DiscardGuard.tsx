@@ -5,15 +5,13 @@ import {
 } from '@react-navigation/native';
 import { useState } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../ConfirmSheet';
+import { DiscardSheet } from './DiscardSheet';
 import type { BoundProps } from './useField';
 
 /** Asks before a screen with unsaved changes is left. Leaving as part of saving asks nothing. */
 export function DiscardGuard<Values extends FieldValues, Output>({
   control,
 }: Pick<BoundProps<Values, Output>, 'control'>) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({
     control,
@@ -28,13 +26,7 @@ export function DiscardGuard<Values extends FieldValues, Output>({
   }
   const close = () => setLeaving(undefined);
   return (
-    <ConfirmSheet
-      visible
-      danger
-      title={t('common.discard.title')}
-      text={t('common.discard.text')}
-      confirmLabel={t('common.discard.confirm')}
-      cancelLabel={t('common.discard.cancel')}
+    <DiscardSheet
       onClose={close}
       onConfirm={() => {
         close();

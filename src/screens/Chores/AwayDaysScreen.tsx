@@ -6,7 +6,7 @@ import { awaySpellsFrom } from '../../../domain/queries/chores';
 import type { AwaySpell } from '../../../domain/records/chores';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ConfirmCall } from '../../components/ConfirmCall';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
@@ -14,7 +14,6 @@ import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
-import { useCall } from '../../hooks/useCall';
 import { useToday } from '../../hooks/useClock';
 import { useChildren } from '../../hooks/useFamily';
 import { useLive } from '../../hooks/useLive';
@@ -26,7 +25,7 @@ import { useOfflineReason } from './useOfflineReason';
 function SpellRow({ spell }: { spell: AwaySpell }) {
   const { t } = useTranslation();
   const today = useToday();
-  const end = useCall('endAway');
+  const offline = useOfflineReason();
   const [asking, setAsking] = useState(false);
   const child = useChildren().data?.find(({ id }) => id === spell.childId);
   const who = spell.childId
@@ -54,18 +53,18 @@ function SpellRow({ spell }: { spell: AwaySpell }) {
       }
     >
       {covers(spell, today) && <Tag tone="cyan" label={t('chores.away.now')} />}
-      <ConfirmSheet
-        visible={asking}
-        title={title}
-        text={t('chores.away.end.text')}
-        confirmLabel={t('chores.away.end.confirm')}
-        cancelLabel={t('chores.away.end.keep')}
-        onConfirm={() => end.run({ spellId: spell.id })}
-        onClose={() => setAsking(false)}
-        disabledReason={useOfflineReason()}
-        busy={end.busy}
-        error={end.error}
-      />
+      {asking && (
+        <ConfirmCall
+          name="endAway"
+          input={{ spellId: spell.id }}
+          title={title}
+          text={t('chores.away.end.text')}
+          confirmLabel={t('chores.away.end.confirm')}
+          cancelLabel={t('chores.away.end.keep')}
+          disabledReason={offline}
+          onClose={() => setAsking(false)}
+        />
+      )}
     </ListRow>
   );
 }

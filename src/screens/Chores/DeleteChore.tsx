@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Chore } from '../../../domain/records/chores';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ConfirmCall } from '../../components/ConfirmCall';
 import { IconButton } from '../../components/IconButton';
-import { useCall } from '../../hooks/useCall';
 import { useOfflineReason } from './useOfflineReason';
 
 interface Props {
@@ -13,7 +12,7 @@ interface Props {
 
 export function DeleteChore({ chore: { id, title }, onDeleted }: Props) {
   const { t } = useTranslation();
-  const { run, busy, error } = useCall('deleteChore');
+  const offline = useOfflineReason();
   const [asking, setAsking] = useState(false);
   return (
     <>
@@ -23,23 +22,19 @@ export function DeleteChore({ chore: { id, title }, onDeleted }: Props) {
         label={t('chores.delete.open')}
         onPress={() => setAsking(true)}
       />
-      <ConfirmSheet
-        danger
-        visible={asking}
-        title={t('chores.delete.title', { title })}
-        text={t('chores.delete.text')}
-        confirmLabel={t('chores.delete.confirm')}
-        busy={busy}
-        error={error}
-        disabledReason={useOfflineReason()}
-        onClose={() => setAsking(false)}
-        onConfirm={async () => {
-          if ((await run({ choreId: id })).ok) {
-            setAsking(false);
-            onDeleted();
-          }
-        }}
-      />
+      {asking && (
+        <ConfirmCall
+          danger
+          name="deleteChore"
+          input={{ choreId: id }}
+          title={t('chores.delete.title', { title })}
+          text={t('chores.delete.text')}
+          confirmLabel={t('chores.delete.confirm')}
+          disabledReason={offline}
+          onClose={() => setAsking(false)}
+          onDone={onDeleted}
+        />
+      )}
     </>
   );
 }

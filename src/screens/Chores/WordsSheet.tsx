@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_NOTE_LENGTH } from '../../../domain/chores/limits';
 import { noteField } from '../../../domain/fields';
 import { Button } from '../../components/Button';
+import { DiscardSheet } from '../../components/form/DiscardSheet';
 import { Field } from '../../components/form/Field';
 import { Input } from '../../components/Input';
 import { Sheet } from '../../components/Sheet';
@@ -21,9 +22,16 @@ interface Props {
 }
 
 /** Takes a child's note on a chore, or a parent's reason for rejecting one. */
-export function WordsSheet({ kind, title, initial, onSend, onClose }: Props) {
+export function WordsSheet({
+  kind,
+  title,
+  initial = '',
+  onSend,
+  onClose,
+}: Props) {
   const { t } = useTranslation();
-  const [typed, setTyped] = useState(initial ?? '');
+  const [typed, setTyped] = useState(initial);
+  const [leaving, setLeaving] = useState(false);
   const [status, setStatus] = useState<{ busy?: true; error?: string }>({});
   const label = t(`chores.${kind}.label`);
 
@@ -34,6 +42,12 @@ export function WordsSheet({ kind, title, initial, onSend, onClose }: Props) {
     return error ? setStatus({ error }) : onClose();
   }
 
+  if (leaving) {
+    return (
+      <DiscardSheet onConfirm={onClose} onClose={() => setLeaving(false)} />
+    );
+  }
+  const close = typed === initial ? onClose : () => setLeaving(true);
   const button = (
     <Button
       variant={kind === 'reason' ? 'danger' : 'primary'}
@@ -43,7 +57,7 @@ export function WordsSheet({ kind, title, initial, onSend, onClose }: Props) {
     />
   );
   return (
-    <Sheet visible title={title} onClose={onClose} footer={button}>
+    <Sheet visible title={title} onClose={close} footer={button}>
       <Field label={label} hint={t(`chores.${kind}.hint`)} error={status.error}>
         <Input
           multiline
