@@ -50,10 +50,12 @@ export function* auditConfirmations(
   confirmed: Record<string, number>,
 ) {
   const requested = new Set(requests.map(({ id }) => id));
+  const direct = transactions.filter(
+    // A transfer of no child's is the family repaying what it owes.
+    one => !requested.has(one.id) && (one.childId || one.type !== 'transfer'),
+  );
   for (const [type, expected] of Object.entries(confirmed)) {
-    const posted = transactions.filter(
-      one => one.type === type && !requested.has(one.id),
-    );
+    const posted = direct.filter(one => one.type === type);
     yield* differ(
       `The total of each ${type}`,
       sumBy(posted, one => one.amountCents),
