@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import type { Session } from '../../domain/session';
 import type { World } from '../../functions/src/core/world';
 import { issueToken } from '../../functions/src/signIn/sessions';
@@ -11,16 +12,18 @@ interface Logins {
 
 const stored = ({ db }: World) => db.doc('standIns/demo');
 
+export const signInsOf = (family: DemoFamily) => ({
+  owner: family.owner,
+  coParent: family.coParent.signIn,
+  youngest: family.youngest.signIn,
+  middle: family.middle.signIn,
+  eldest: family.eldest.signIn,
+});
+
 export async function keepLogins(world: World, family: DemoFamily) {
   const logins: Logins = {
     familyCode: family.familyCode,
-    sessions: {
-      owner: family.owner.session,
-      coParent: family.coParent.signIn.session,
-      youngest: family.youngest.signIn.session,
-      middle: family.middle.signIn.session,
-      eldest: family.eldest.signIn.session,
-    },
+    sessions: mapValues(signInsOf(family), ({ session }) => session),
   };
   await stored(world).set(logins);
 }
