@@ -1,4 +1,5 @@
 import type { devicesCalls } from '../../../domain/calls/devices';
+import { Devices } from '../../../domain/records/devices';
 import type { Feature } from '../core/feature';
 import { liftLock } from './locks';
 import { reportLostPhone, undoLostPhone } from './lostPhone';
@@ -17,7 +18,11 @@ export const devices: Feature<typeof devicesCalls> = {
     handOverDevice,
     setDeviceChildren,
     revokeDevice: {
-      transact: ({ work }, { deviceId }) => removeDevice(work, deviceId),
+      async transact({ work }, { deviceId }) {
+        if (await work.get(Devices, deviceId)) {
+          await removeDevice(work, deviceId);
+        }
+      },
     },
     liftLock,
     reportLostPhone,
