@@ -18,5 +18,3 @@ export const MAX_EXCUSED_DAYS = 28;
 export const MAX_AWAY_DAYS_AHEAD = 730;
 
 export const REMINDER_MINUTES = 15;
-/** Phones keep only a few dozen scheduled notifications for an app. */
-export const MAX_REMINDERS = 50;

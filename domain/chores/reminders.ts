@@ -1,8 +1,8 @@
 import { instantOf, MINUTE, type UtcOffsets } from '../days';
 import type { ChoreInstance } from '../records/chores';
-import { MAX_REMINDERS, REMINDER_MINUTES } from './limits';
+import { REMINDER_MINUTES } from './limits';
 
-/** When to remind a child of each chore that is still to do by a set time, soonest first. */
+/** When to remind a child of each chore that is still to do by a set time. */
 export const remindersFor = (
   instances: readonly ChoreInstance[],
   offsets: UtcOffsets,
@@ -16,6 +16,4 @@ export const remindersFor = (
       const dueAt = instantOf(offsets, dueDate, dueTime);
       return { id, title, at: dueAt - REMINDER_MINUTES * MINUTE };
     })
-    .filter(({ at }) => at > now)
-    .sort((a, b) => a.at - b.at)
-    .slice(0, MAX_REMINDERS);
+    .filter(({ at }) => at > now);

@@ -73,6 +73,8 @@ test('acceptance 3: a chore that the child checks off is submitted, and appears 
   await button(child, 'Save note').click();
   await expect(child.getByText('Use 200 characters or fewer.')).toBeVisible();
   await type(child, 'Your note', 'She ate it all');
+  await button(child, 'Close').click();
+  await button(child, 'Keep editing').click();
   await button(child, 'Save note').click();
   await expect(theirs).toContainText('She ate it all');
   await snap(child, 'chores-today');
@@ -295,6 +297,9 @@ test('a six-year-old taps a picture five times, and one chore is submitted', asy
   await expect(child.getByText('1 of 3 done')).toBeVisible();
   await expect.poll(waiting).toMatchObject([{ ...CAT, revision: 1 }]);
   await snap(child, 'chores-today-pictures');
+  await child.setViewportSize(NARROW.viewport);
+  await button(child, 'Undo').hover();
+  await snap(child, 'chores-today-pictures-narrow');
   await button(child, 'Undo').click();
   await expect.poll(waiting).toEqual([]);
 });

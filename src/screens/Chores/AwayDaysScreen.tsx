@@ -17,10 +17,10 @@ import { Text } from '../../components/Text';
 import { useToday } from '../../hooks/useClock';
 import { useChildren } from '../../hooks/useFamily';
 import { useLive } from '../../hooks/useLive';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { formatDayWithYear, formatRelativeDay } from '../../i18n/dates';
 import type { ScreenProps } from '../../navigation/types';
 import { AWAY_ICONS } from './awayIcons';
-import { useOfflineReason } from './useOfflineReason';
 
 function SpellRow({ spell }: { spell: AwaySpell }) {
   const { t } = useTranslation();

@@ -18,14 +18,14 @@ import { DateField } from '../../components/form/DateField';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { SwitchField } from '../../components/form/SwitchField';
 import { Screen } from '../../components/Screen';
-import { useToast } from '../../components/Toast';
 import { useCall, useOperationId } from '../../hooks/useCall';
 import { useToday } from '../../hooks/useClock';
 import { useChildren } from '../../hooks/useFamily';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import type { ScreenProps } from '../../navigation/types';
+import { useFinish } from '../Money/useFinish';
 import { AWAY_ICONS } from './awayIcons';
-import { useOfflineReason } from './useOfflineReason';
 
 const checked = z.object(awayFields).check(...awayChecks);
 const schema = z
@@ -36,12 +36,9 @@ const schema = z
   )
   .pipe(checked);
 
-export default function AwayFormScreen({
-  route,
-  navigation,
-}: ScreenProps<'AwayForm'>) {
+export default function AwayFormScreen({ route }: ScreenProps<'AwayForm'>) {
   const { t } = useTranslation();
-  const toast = useToast();
+  const finish = useFinish();
   const today = useToday();
   const children = useChildren().data ?? [];
   const operationId = useOperationId();
@@ -69,12 +66,8 @@ export default function AwayFormScreen({
 
   const save = submit(
     values => run({ ...values, operationId }),
-    (_, { lastDay }) => {
-      toast.show(
-        t(lastDay < today ? 'chores.away.excused' : 'chores.away.saved'),
-      );
-      navigation.goBack();
-    },
+    (_, { lastDay }) =>
+      finish(t(lastDay < today ? 'chores.away.excused' : 'chores.away.saved')),
   );
   const footer = (
     <>

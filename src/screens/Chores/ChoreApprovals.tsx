@@ -12,9 +12,9 @@ import { Section } from '../../components/Section';
 import { useChildren, useFamily } from '../../hooks/useFamily';
 import { useHeldRows } from '../../hooks/useHeldRows';
 import { useWaitingChores } from '../../hooks/useWaitingChores';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { ApprovalRow } from './ApprovalRow';
 import { useDecisions, type Decide } from './useDecisions';
-import { useOfflineReason } from './useOfflineReason';
 import { WordsSheet } from './WordsSheet';
 
 /** The chores that wait for a parent, by child. It shows nothing when there are none. */

@@ -186,7 +186,6 @@ export function ChoreFields({ control }: Props) {
         name="title"
         icon="pencil-outline"
         label={t('chores.form.title')}
-        placeholder={t('chores.suggested.walkDog')}
       />
       <AmountField
         control={control}

@@ -10,13 +10,15 @@ import { ErrorBanner } from '../../components/ErrorBanner';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
-import { useToast } from '../../components/Toast';
+import { Text } from '../../components/Text';
 import { useCall, useOperationId } from '../../hooks/useCall';
 import { useToday } from '../../hooks/useClock';
 import { useChildren } from '../../hooks/useFamily';
 import { useLive } from '../../hooks/useLive';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import type { ScreenProps } from '../../navigation/types';
+import { useFinish } from '../Money/useFinish';
 import { ChoreFields } from './ChoreFields';
 import {
   blankChore,
@@ -27,16 +29,18 @@ import {
 } from './choreSchema';
 import { DeleteChore } from './DeleteChore';
 import { NoChildren } from './NoChildren';
-import { useOfflineReason } from './useOfflineReason';
 
 function ChoreForm({ initial, chore }: { initial: TypedChore; chore?: Chore }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const toast = useToast();
+  const finish = useFinish();
   const operationId = useOperationId();
   const create = useCall('createChore');
   const edit = useCall('editChore');
-  const { control, submit, error } = useSchemaForm(choreSchema, initial);
+  const { control, submit, error, formState } = useSchemaForm(
+    choreSchema,
+    initial,
+  );
   const [deleted, setDeleted] = useState(false);
   useEffect(() => {
     if (deleted) {
@@ -51,14 +55,19 @@ function ChoreForm({ initial, chore }: { initial: TypedChore; chore?: Chore }) {
   const footer = (
     <>
       <ErrorBanner text={error} />
+      {/* The field at fault may have scrolled out of view. */}
+      {!error && Object.keys(formState.errors).length > 0 && (
+        <Text variant="caption" tone="red" align="center">
+          {t('chores.form.fixFirst')}
+        </Text>
+      )}
       <Button
         label={t('chores.form.save')}
         busy={create.busy || edit.busy}
         disabledReason={useOfflineReason()}
-        onPress={submit<unknown>(send, (_, { title }) => {
-          toast.show(t('chores.form.saved', { title }));
-          navigation.goBack();
-        })}
+        onPress={submit<unknown>(send, (_, { title }) =>
+          finish(t('chores.form.saved', { title })),
+        )}
       />
     </>
   );

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { canRelease, canUndo, isDone } from '../../../domain/chores/states';
 import { Amount } from '../../components/Amount';
 import { Card } from '../../components/Card';
@@ -11,6 +11,7 @@ import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { makeStyles } from '../../theme/makeStyles';
 import { radius, space, TOUCH_TARGET } from '../../theme/scales';
 import { pictureOf } from './choreIcons';
 import type { TodayChoreProps } from './ChoreRow';
@@ -29,6 +30,7 @@ const SIGNS = {
 /** One of today's chores for a child who can't read yet: the whole picture is the check. */
 export const ChoreTile = memo(({ instance, onNote }: TodayChoreProps) => {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { tick, undo } = useTicks(instance);
   const { title, status, valueCents } = instance;
   const done = isDone(instance);
@@ -50,12 +52,14 @@ export const ChoreTile = memo(({ instance, onNote }: TodayChoreProps) => {
       >
         <View>
           <IconBadge {...pictureOf(instance)} size={104} />
-          <View style={styles.check}>
+          <View style={[styles.corner, styles.check]}>
             <CheckMark checked={done} size={40} />
           </View>
-          <View style={styles.sign}>
-            {sign && <IconBadge {...sign} size={40} />}
-          </View>
+          {sign && (
+            <View style={[styles.corner, styles.sign]}>
+              <IconBadge {...sign} size={40} />
+            </View>
+          )}
         </View>
         <Text variant="strong" align="center">
           {title}
@@ -87,17 +91,22 @@ export const ChoreTile = memo(({ instance, onNote }: TodayChoreProps) => {
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   tile: {
-    flexGrow: 1,
-    flexBasis: '40%',
+    width: '48%',
     gap: 0,
     padding: space.sm,
     paddingBottom: 0,
     borderRadius: radius.xl,
   },
   face: { alignItems: 'center', gap: space.sm, paddingTop: space.sm },
-  check: { position: 'absolute', right: -space.md, bottom: -space.xs },
-  sign: { position: 'absolute', left: -space.md, top: -space.xs },
+  corner: {
+    position: 'absolute',
+    padding: space.xxs,
+    borderRadius: radius.round,
+    backgroundColor: colors.card,
+  },
+  check: { right: -space.md, bottom: -space.xs },
+  sign: { left: -space.md, top: -space.xs },
   foot: { minHeight: TOUCH_TARGET, marginTop: 'auto' },
-});
+}));

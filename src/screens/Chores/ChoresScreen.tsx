@@ -93,8 +93,11 @@ export default function ChoresScreen({
       />
     </>
   );
+  const done = route.name === 'ChoreLibrary' && (
+    <Button label={t('common.done')} onPress={navigation.goBack} />
+  );
   return (
-    <Screen title={t('chores.title')} actions={actions}>
+    <Screen title={t('chores.title')} actions={actions} footer={done}>
       <ChildPicker value={child.id} onChange={setChosenId} />
       <Loaded live={chores}>
         {all => <Library key={child.id} child={child} all={all} />}

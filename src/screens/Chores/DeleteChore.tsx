@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Chore } from '../../../domain/records/chores';
 import { ConfirmCall } from '../../components/ConfirmCall';
 import { IconButton } from '../../components/IconButton';
-import { useOfflineReason } from './useOfflineReason';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 
 interface Props {
   chore: Chore;

@@ -9,13 +9,13 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useToday } from '../../hooks/useClock';
 import { useIsParent } from '../../hooks/useSession';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { formatRelativeDay } from '../../i18n/dates';
 import type { ShownInstance } from '../../store/withTicks';
 import { pictureOf } from './choreIcons';
 import { ChoreState } from './ChoreState';
 import { LateTag } from './LateTag';
 import type { Decide } from './useDecisions';
-import { useOfflineReason } from './useOfflineReason';
 import { useTicks } from './useTicks';
 import { WordsSheet } from './WordsSheet';
 

@@ -13,12 +13,12 @@ import { Stack } from '../../components/Stack';
 import { useCall, useOperationId } from '../../hooks/useCall';
 import { useToday } from '../../hooks/useClock';
 import { useOnline } from '../../hooks/useOnline';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { TOUCH_TARGET } from '../../theme/scales';
 import { pictureOf } from './choreIcons';
 import { describeDays } from './describeDays';
 import { StatusMark } from './StatusMark';
 import { SUGGESTIONS, type Suggestion } from './suggestions';
-import { useOfflineReason } from './useOfflineReason';
 
 interface RowProps {
   suggestion: Suggestion;

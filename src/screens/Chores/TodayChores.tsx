@@ -1,6 +1,7 @@
 import { partition } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { isDone } from '../../../domain/chores/states';
 import type { ChoreInstance } from '../../../domain/records/chores';
 import { Card } from '../../components/Card';
@@ -76,7 +77,7 @@ export function TodayChores({ childId, pictures }: Props) {
         stars={pictures}
       />
       {pictures ? (
-        <Row wrap align="stretch">
+        <Row wrap align="stretch" justify="space-between" style={styles.tiles}>
           {chores}
         </Row>
       ) : (
@@ -107,3 +108,5 @@ export function TodayChores({ childId, pictures }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ tiles: { columnGap: 0 } });

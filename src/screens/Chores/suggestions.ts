@@ -4,7 +4,7 @@ import type { ChoreIcon } from './choreIcons';
 
 export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 export const SCHOOL_DAYS = [1, 2, 3, 4, 5];
-const SCHOOL_NIGHTS = [0, 1, 2, 3, 4];
+export const SCHOOL_NIGHTS = [0, 1, 2, 3, 4];
 const [SUN, MON, TUE, WED, THU, FRI, SAT] = [0, 1, 2, 3, 4, 5, 6];
 
 export type Suggestion = [

@@ -71,3 +71,22 @@ test('a one-off job is due on its date alone, and then leaves the list', async (
   expect(await all()).toMatchObject([{ status: 'missed' }]);
   expect(await read().list(activeChores())).toEqual([]);
 });
+
+test.each(['Pacific/Honolulu', 'Pacific/Kiritimati'])(
+  'a move to %s just after midnight skips and repeats no day',
+  async timezone => {
+    const { driver, family, child, assign, all } = await household();
+    const chore = await assign();
+    await driver.travelTo(at(12, '00:30'));
+    await driver.call(family.owner, 'updateSettings', { timezone });
+    await driver.sweep();
+    await tick(driver, child, chore);
+    await driver.travelTo(at(13, '12:00'));
+    const instances = await all();
+    expect(dates(instances)).toEqual(
+      eachDay(jan(11), instances.at(-1).dueDate),
+    );
+    expect(instances[1].status).toBe('submitted');
+    expect(instances.filter(({ status }) => status === 'open')).toHaveLength(8);
+  },
+);
