@@ -180,7 +180,7 @@ describe('deleting a child', () => {
         .map(([path]) => path.split('/').at(-2));
     expect([...mentioning(PERSONAL), ...mentioning(birthDate)]).toEqual([]);
     expect(new Set(mentioning(child.id))).toEqual(
-      new Set(['children', 'paydays', 'transactions']),
+      new Set(['audits', 'children', 'operations', 'paydays', 'transactions']),
     );
     expect((await driver.world.auth.listUsers()).users).toEqual([]);
     expect(driver.reports).toEqual([]);
