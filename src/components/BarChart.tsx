@@ -7,7 +7,7 @@ export function BarChart(props: ChartProps) {
       {plot => (
         <KitBarChart
           {...plot}
-          yKey="cents"
+          yKey="value"
           barRadius={6}
           barWidthRatio={0.6}
           yTickCount={4}

@@ -11,14 +11,14 @@ export interface ChartProps {
   /** What the chart shows, in a sentence, for those who can't see it. */
   summary: string;
   /** Oldest first. Labels may repeat; those that don't fit the axis are left out. */
-  points: readonly { label: string; cents: number }[];
+  points: readonly { label: string; value: number }[];
   tone?: Tone;
-  /** Labels the axis of a chart that counts something other than money. */
+  /** Values are cents, unless this labels them as something else. */
   formatValue?(value: number): string;
 }
 
 interface Plot {
-  data: { position: string; cents: number }[];
+  data: { position: string; value: number }[];
   xKey: 'position';
   width: number;
   height: number;
@@ -26,7 +26,7 @@ interface Plot {
   legend: false;
   showHorizontalGridLines: true;
   formatXLabel(position: unknown): string;
-  formatYLabel(cents: number): string;
+  formatYLabel(value: number): string;
 }
 
 const shortMoney = (cents: number) =>
@@ -43,9 +43,9 @@ export function ChartFrame({
   const { colors, tones, fonts } = useAppTheme();
   const [width, setWidth] = useState(0);
   const plot: Plot = {
-    data: points.map(({ cents }, index) => ({
+    data: points.map(({ value }, index) => ({
       position: String(index),
-      cents,
+      value,
     })),
     xKey: 'position',
     width,

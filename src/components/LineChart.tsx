@@ -7,7 +7,7 @@ export function LineChart(props: ChartProps) {
       {plot => (
         <KitLineChart
           {...plot}
-          series={[{ yKey: 'cents', strokeWidth: 2, area: true }]}
+          series={[{ yKey: 'value', strokeWidth: 2, area: true }]}
           yDomain={{ min: 'dataMin', max: 'dataMax', nice: true }}
           showDots={plot.data.length === 1}
         />

@@ -52,7 +52,7 @@ function Plot({ quote, range, closes }: PlotProps) {
         points={[...earlier, { day: lastDay, priceCents: lastCents }].map(
           ({ day, priceCents }) => ({
             label: formatMonthDay(day),
-            cents: priceCents,
+            value: priceCents,
           }),
         )}
       />

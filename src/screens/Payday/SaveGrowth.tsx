@@ -43,7 +43,7 @@ function GrowthCard({ child, saveCents }: { child: Child; saveCents: number }) {
           label: formatMonthDay(
             index === 0 ? today : addDays(nextBuild, 7 * (index - 1)),
           ),
-          cents: week.saveCents,
+          value: week.saveCents,
         }))}
       />
       {row('now', saveCents)}

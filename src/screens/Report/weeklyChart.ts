@@ -11,10 +11,10 @@ export function weeklyChart(
 ) {
   const points = weeks.map(week => ({
     label: formatMonthDay(week.weekEnding),
-    cents: week[figure],
+    value: week[figure],
   }));
   const figures = points
-    .map(({ label, cents }) => `${label}: ${format(cents)}`)
+    .map(({ label, value }) => `${label}: ${format(value)}`)
     .join(', ');
   return { points, summary: t('report.chartSummary', { title, figures }) };
 }
