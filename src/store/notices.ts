@@ -10,7 +10,10 @@ import type { Thunk } from './types';
 const REGISTRATION_KEY = 'pushRegistration';
 
 /** The app says everything that a notice does, so a failure here is reported and breaks nothing. */
-async function harmlessly<T>(platform: Platform, act: () => T | Promise<T>) {
+export async function harmlessly<T>(
+  platform: Platform,
+  act: () => T | Promise<T>,
+) {
   try {
     return await act();
   } catch (error) {

@@ -59,7 +59,7 @@ export function GoalForm({ title, goals, goal }: Props) {
             cause: { code: 'tooManyGoals', params: { max: MAX_GOALS } },
           };
     },
-    () => navigation.goBack(),
+    () => navigation.isFocused() && navigation.goBack(),
   );
 
   return (
