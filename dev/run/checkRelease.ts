@@ -7,7 +7,7 @@ import { execa } from 'execa';
 import { SHARED_FUNCTION, STANDALONE_CALLS } from '../../domain/calls/path';
 import { projectId } from '../addresses';
 import { unreviewedUses } from './hermesGaps';
-import { bundleOf, PHONES } from './release';
+import { bundleOf, libraryOf, PHONES } from './release';
 
 const MAX_BUNDLE_BYTES = 6_500_000;
 
@@ -39,7 +39,7 @@ function assertOnlyShipped(sources: string[], entry: string) {
 }
 
 const filesOf = (name: string, sources: string[]) =>
-  sources.filter(file => file.includes(`node_modules/${name}/`));
+  sources.filter(file => libraryOf(file) === name);
 
 for (const phone of PHONES) {
   const bundle = bundleOf(phone);

@@ -1,5 +1,6 @@
 import { uniq } from 'es-toolkit';
 import beyondHermes from '../beyondHermes.json';
+import { libraryOf } from './release';
 
 /** Uses that somebody has read, and that do no harm on a phone. */
 const REVIEWED: Record<string, string[]> = {
@@ -8,6 +9,8 @@ const REVIEWED: Record<string, string[]> = {
   '@firebase/functions': ['ReadableStream', 'TextDecoder'],
   '@firebase/util': ['crypto'],
   '@firebase/webchannel-wrapper': ['TextDecoder'],
+  // The name of an enum, in a comment.
+  '@firebase/auth': ['Buffer'],
   // For regular expressions in Firestore pipelines.
   re2js: ['TextDecoder'],
   // Looks for crypto first. The rest serves servers and the offline browser transport.
@@ -34,7 +37,6 @@ const USE = new RegExp(
   'g',
 );
 const COMMENT = /^\s*(\/?\*|\/\/).*/gm;
-const LIBRARY = /.*node_modules\/((@[^/]+\/)?[^/]+)/;
 
 interface SourceMap {
   sources: string[];
@@ -45,7 +47,7 @@ interface SourceMap {
 export const unreviewedUses = ({ sources, sourcesContent }: SourceMap) =>
   uniq(
     sources.flatMap((file, index) => {
-      const library = file.match(LIBRARY)?.[1];
+      const library = libraryOf(file);
       const names = sourcesContent[index]?.replace(COMMENT, '').match(USE);
       return library && names
         ? names

@@ -26,7 +26,11 @@ const PARAMS = {
   paydayId: '2027-01-15',
   phone: '+16465550100',
   proof: { phone: '+16465550100' },
-  invite: { familyName: 'The Parkers', invitedBy: 'Dana' },
+  invitations: [
+    { familyId: 'parkers', familyName: 'Parkers', invitedBy: 'Dana' },
+  ],
+  symbol: 'DIS',
+  name: 'Disney',
 };
 
 const settle = () => act(() => jest.advanceTimersByTimeAsync(50));
