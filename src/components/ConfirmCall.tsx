@@ -1,6 +1,7 @@
 import type { ComponentProps } from 'react';
 import type { CallInput, CallName, CallResult } from '../../domain/calls';
 import { useCall } from '../hooks/useCall';
+import { useOfflineReason } from '../hooks/useOfflineReason';
 import { ConfirmSheet } from './ConfirmSheet';
 
 interface Props<N extends CallName>
@@ -21,6 +22,7 @@ export function ConfirmCall<N extends CallName>({
   ...sheet
 }: Props<N>) {
   const { run, busy, error } = useCall(name);
+  const offline = useOfflineReason();
 
   async function confirm() {
     const outcome = await run(input);
@@ -32,6 +34,7 @@ export function ConfirmCall<N extends CallName>({
 
   return (
     <ConfirmSheet
+      disabledReason={offline}
       {...sheet}
       visible
       busy={busy}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { signInCalls } from '../../../domain/calls/signIn';
@@ -6,26 +5,22 @@ import { formatPhone } from '../../../domain/phone';
 import { cause } from '../../../domain/refusal';
 import { Button } from '../../components/Button';
 import { PhoneField } from '../../components/form/PhoneField';
-import { useToast } from '../../components/Toast';
 import { useCall } from '../../hooks/useCall';
 import { useParents } from '../../hooks/useParents';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useFinish } from '../Money/useFinish';
 import { EntryForm } from '../SignIn/EntryForm';
 import { TextedCodeField, textedCodeSchema } from '../SignIn/TextedCodeField';
 
 function ProveNumber({ phone, onRetype }: { phone: string; onRetype(): void }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const toast = useToast();
+  const finish = useFinish();
   const call = useCall('changePhone');
   const form = useSchemaForm(textedCodeSchema, { code: '' });
   const shown = { phone: formatPhone(phone) };
   const submit = form.submit(
     ({ code }) => call.run({ phone, code }),
-    () => {
-      toast.show(t('account.phone.done', shown));
-      navigation.goBack();
-    },
+    () => finish(t('account.phone.done', shown)),
   );
   return (
     <EntryForm

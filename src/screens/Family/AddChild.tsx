@@ -27,6 +27,7 @@ export function AddChild() {
   const onPress = form.submit(
     ({ split, ...details }) => run({ ...details, ...split, operationId }),
     ({ childId }) =>
+      navigation.isFocused() &&
       navigation.dispatch(StackActions.replace('ChoreLibrary', { childId })),
   );
   return (

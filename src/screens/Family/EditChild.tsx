@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { plainAmount } from '../../../domain/money';
 import type { Child } from '../../../domain/records/family';
 import { Button } from '../../components/Button';
-import { useToast } from '../../components/Toast';
 import { useCall } from '../../hooks/useCall';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useFinish } from '../Money/useFinish';
 import { ChildFields } from './ChildFields';
 import { editedChildSchema } from './childSchemas';
 
 export function EditChild({ child }: { child: Child }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const toast = useToast();
+  const finish = useFinish();
   const childId = child.id;
   const { run, busy } = useCall('updateChild');
   const form = useSchemaForm(editedChildSchema, {
@@ -29,10 +29,7 @@ export function EditChild({ child }: { child: Child }) {
   });
   const onPress = form.submit(
     ({ split, ...details }) => run({ ...details, ...split, childId }),
-    () => {
-      toast.show(t('family.child.edit.saved'));
-      navigation.goBack();
-    },
+    () => finish(t('family.child.edit.saved')),
   );
   return (
     <FormProvider {...form}>

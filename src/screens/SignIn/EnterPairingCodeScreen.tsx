@@ -24,7 +24,9 @@ export default function EnterPairingCodeScreen({
     codes => call.run({ ...codes, deviceName }),
     pairing => {
       dispatch(deviceChanged({ pairing }));
-      navigation.popTo('Welcome');
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     },
   );
   return (

@@ -19,7 +19,7 @@ export default function ParentCodeScreen({
   const form = useSchemaForm(textedCodeSchema, { code: '' });
 
   function leadOn(verified: Verified) {
-    if (verified.kind === 'signedIn') {
+    if (verified.kind === 'signedIn' || !navigation.isFocused()) {
       return;
     }
     const { kind, proof } = verified;

@@ -16,8 +16,11 @@ export default function ParentPhoneScreen({
   const job = recovering ? 'newNumber' : 'phone';
   const call = useEntryCall('requestCode');
   const form = useSchemaForm(signInCalls.requestCode.input, { phone: '' });
-  const submit = form.submit(call.run, (_, { phone }) =>
-    navigation.navigate('ParentCode', { phone, recovering }),
+  const submit = form.submit(
+    call.run,
+    (_, { phone }) =>
+      navigation.isFocused() &&
+      navigation.navigate('ParentCode', { phone, recovering }),
   );
   return (
     <EntryForm
