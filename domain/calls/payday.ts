@@ -5,7 +5,7 @@ import type { Payday } from '../records/payday';
 import { CHILD, defineCalls, PARENTS, returns } from './define';
 
 export const MAX_DECLINE_REASON = 140;
-export const MAX_REBUILDS_A_DAY = 20;
+export const MAX_REBUILDS_A_DAY = 10;
 
 export const declineReasonField = noteField(MAX_DECLINE_REASON);
 

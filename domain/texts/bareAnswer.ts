@@ -20,7 +20,7 @@ export function answersLast({ thread, last, others, now }: Conversation) {
   const unnumbered = [thread.choreList, thread.awaitingName].flatMap(
     question => question?.sentAt ?? [],
   );
-  if (unnumbered.some(sentAt => sentAt > last.sentAt)) {
+  if (unnumbered.some(sentAt => sentAt >= last.sentAt)) {
     return false;
   }
   const isRival = ({ result, sentAt, repliedAt }: SmsPrompt) =>

@@ -1,7 +1,7 @@
 import type { Day } from '../days';
 
-/** The longest body that carriers take. */
-export const MAX_TEXT_LENGTH = 1600;
+/** Carriers take 1,600 characters, our name at the start included. */
+export const MAX_TEXT_LENGTH = 1580;
 
 /** "Jan 15" */
 export const shortDay = (day: Day) =>

@@ -10,7 +10,7 @@ export type Reply =
 export const MAX_REPLY_LENGTH = 320;
 
 /** From one parent. */
-export const MAX_REPLIES_AN_HOUR = 40;
+export const MAX_REPLIES_AN_HOUR = 30;
 
 const KEYWORDS = [
   ['stop', /^(stop|stopall|unsubscribe|cancel|end|quit|revoke|opt[ -]?out)$/i],

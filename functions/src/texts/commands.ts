@@ -40,7 +40,8 @@ export async function actOn(sender: Sender): Promise<string> {
       ? turnTexts(sender, true)
       : 'Texts are off for you, so nothing changed. Reply START to turn them on.';
   }
-  if (thread.awaitingName) {
+  // "Which child?" outlasts a YES or NO, so that a second one cannot fall through to the payday.
+  if (thread.awaitingName && reply.kind !== 'yes' && reply.kind !== 'no') {
     await changeThread(work, parent.id, { awaitingName: null });
   }
   switch (reply.kind) {

@@ -51,7 +51,8 @@ export function textNumber(work: Work, phone: string, body: string) {
 
 /** Signs the text with our name, as carriers require. */
 export function textParent(work: Work, parent: Parent, text: string) {
-  for (const body of splitText(plainPunctuation(`TidyPenny: ${text}`))) {
+  for (const part of splitText(plainPunctuation(text))) {
+    const body = `TidyPenny: ${part}`;
     enqueue(work, sendToParent, { parentId: parent.id, body });
   }
 }

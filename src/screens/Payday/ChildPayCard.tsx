@@ -33,7 +33,7 @@ export function ChildPayCard({ line, onOpenSlip }: Props) {
       <Row>
         <Avatar id={childId} name={name} />
         <Stack grow>
-          <Text variant="heading">{name}</Text>
+          <Text variant="strong">{name}</Text>
         </Stack>
         <Amount cents={line.totalCents} variant="heading" />
       </Row>

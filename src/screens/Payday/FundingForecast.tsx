@@ -1,36 +1,24 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useFamily } from '../../hooks/useFamily';
-import { useOnline } from '../../hooks/useOnline';
 import { useForecast } from './useForecast';
 
 const PAYDAYS_A_YEAR = 52;
 
-/** How far the family balance reaches. It belongs under the amount. */
+/** How far the family balance reaches. It belongs under the amount and its Fund button. */
 export function FundingForecast() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const friday = useFamily().nextBuild;
-  const online = useOnline();
   const { shortCents = 0, paydays = 0, isBuilt } = useForecast() ?? {};
   if (shortCents > 0) {
+    const warning = isBuilt ? 'isShort' : 'willBeShort';
     return (
       <Banner
         variant="warn"
-        text={t(`payday.forecast.${isBuilt ? 'isShort' : 'willBeShort'}`, {
-          shortCents,
-          friday,
-        })}
-        action={{
-          label: t('payday.forecast.topUp'),
-          disabled: !online,
-          onPress: () =>
-            navigation.navigate('Fund', { amountCents: shortCents }),
-        }}
+        text={t(`payday.forecast.${warning}`, { shortCents, friday })}
       />
     );
   }

@@ -9,7 +9,7 @@ import { useCall } from '../../hooks/useCall';
 import { useOnline } from '../../hooks/useOnline';
 import { expectChange } from '../../store/expectChange';
 
-const BASIS_POINTS = [0, 25, 50, 100, 200, MAX_INTEREST_BASIS_POINTS];
+const BASIS_POINTS = [0, 50, 100, 200, MAX_INTEREST_BASIS_POINTS];
 
 export function InterestRate({ child }: { child: Child }) {
   const { t } = useTranslation();
