@@ -1,19 +1,13 @@
 import { View } from 'react-native';
+import { pickFor } from '../theme/pickFor';
 import { circle } from '../theme/scales';
 import type { Tone } from '../theme/tones';
 import { useAppTheme } from '../theme/useAppTheme';
 import { Text } from './Text';
 
-const PERSON_TONES: Tone[] = ['indigo', 'emerald', 'amber', 'cyan', 'primary'];
-
 /** A person's colour, the same on every screen and device. */
-export function personTone(id: string): Tone {
-  const sum = Array.from(id).reduce(
-    (total, letter) => total + letter.charCodeAt(0),
-    0,
-  );
-  return PERSON_TONES[sum % PERSON_TONES.length] ?? 'primary';
-}
+export const personTone = (id: string) =>
+  pickFor<Tone>(id, ['indigo', 'emerald', 'amber', 'cyan', 'primary']);
 
 interface Props {
   id: string;

@@ -18,6 +18,9 @@ export const formatMonthDay = dayAs('MMM d');
 /** "Jan 15, 2027" */
 export const formatDayWithYear = dayAs('MMM d, yyyy');
 
+/** "Jan 2027" */
+export const formatShortMonth = dayAs('MMM yyyy');
+
 /** "January 2027" */
 export const formatMonth = dayAs('MMMM yyyy');
 

@@ -15,7 +15,7 @@ import { Stack } from '../../components/Stack';
 import { Tag } from '../../components/Tag';
 import { useAnswer } from '../../hooks/useAnswer';
 import { useFamily } from '../../hooks/useFamily';
-import { formatMonthDay } from '../../i18n/dates';
+import { formatMonthDay, formatShortMonth } from '../../i18n/dates';
 import { trendOf } from './words';
 
 interface PlotProps {
@@ -51,7 +51,7 @@ function Plot({ quote, range, closes }: PlotProps) {
         tone={tone}
         points={[...earlier, { day: lastDay, priceCents: lastCents }].map(
           ({ day, priceCents }) => ({
-            label: formatMonthDay(day),
+            label: (range === '1Y' ? formatShortMonth : formatMonthDay)(day),
             value: priceCents,
           }),
         )}

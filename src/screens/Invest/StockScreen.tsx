@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MIN_REQUEST_CENTS } from '../../../domain/calls/requests';
 import { holdingsOf } from '../../../domain/queries/invest';
 import { Answered } from '../../components/Answered';
 import { Banner } from '../../components/Banner';
@@ -80,6 +81,12 @@ export default function StockScreen({ route }: ScreenProps<'Stock'>) {
             />
           ))}
         </Section>
+      )}
+      {buy && holdings.length === 0 && (
+        <Banner
+          icon="lightbulb-on-outline"
+          text={t('spend.invest.pieces', { minCents: MIN_REQUEST_CENTS })}
+        />
       )}
       {buying && quote && (
         <BuySheet

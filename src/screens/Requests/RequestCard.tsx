@@ -10,7 +10,7 @@ import { Text } from '../../components/Text';
 import { useToast } from '../../components/Toast';
 import { useCall } from '../../hooks/useCall';
 import { useFormatInstant } from '../../hooks/useFormatInstant';
-import { useOnline } from '../../hooks/useOnline';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { describeCause } from '../../i18n/describeCause';
 import { expectChange } from '../../store/expectChange';
 import { KIND_LOOKS, requestTitle } from './looks';
@@ -27,7 +27,6 @@ const WITHDRAWN = { status: 'withdrawn' } as const;
 function WithdrawButton({ request, onWithdraw }: Required<Props>) {
   const { t } = useTranslation();
   const toast = useToast();
-  const online = useOnline();
   const { run } = useCall('withdrawRequest');
   async function withdraw() {
     onWithdraw({ ...request, ...WITHDRAWN });
@@ -45,7 +44,7 @@ function WithdrawButton({ request, onWithdraw }: Required<Props>) {
       variant="quiet"
       label={t('spend.mine.withdraw')}
       disabled={request.status !== 'pending'}
-      disabledReason={online ? undefined : t('spend.offline')}
+      disabledReason={useOfflineReason()}
       onPress={withdraw}
     />
   );

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Request } from '../../../domain/records/requests';
-import { Amount } from '../../components/Amount';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -65,7 +64,6 @@ export function RequestToDecide({ request, onDecide }: Props) {
         {...KIND_LOOKS[kind]}
         title={title}
         description={t('spend.decide.asked', { name, when })}
-        trailing={<Amount cents={amountCents} />}
       />
       <Text variant="small" muted tone={obstacle ? 'amber' : undefined}>
         {obstacle || consequence.text}
@@ -100,7 +98,7 @@ export function RequestToDecide({ request, onDecide }: Props) {
             <Tag
               icon="check"
               tone="emerald"
-              label={t('spend.decide.approved')}
+              label={t('spend.decide.approved', { amountCents })}
             />
           )}
         </Row>

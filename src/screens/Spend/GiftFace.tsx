@@ -1,11 +1,11 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { personTone } from '../../components/Avatar';
 import { Icon, type IconName } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { usePlatform } from '../../hooks/usePlatform';
 import { brand } from '../../theme/brand';
+import { giftGradient } from '../../theme/giftFaces';
 import { circle, radius, space } from '../../theme/scales';
-import { useAppTheme } from '../../theme/useAppTheme';
 
 interface Props {
   name: string;
@@ -13,7 +13,6 @@ interface Props {
   amount?: string;
   caption: string;
   icon?: IconName;
-  accessibilityLabel?: string;
   onPress(): void;
 }
 
@@ -31,39 +30,37 @@ export function GiftFace({
   amount,
   caption,
   icon = 'gift',
-  accessibilityLabel,
   onPress,
 }: Props) {
-  const { fill, onFill: color } = useAppTheme().tones[personTone(name)];
+  const { Gradient } = usePlatform();
   return (
-    <Touchable
-      aria-label={accessibilityLabel}
-      onPress={onPress}
-      style={[styles.face, { backgroundColor: fill }]}
-    >
-      <View style={styles.emblem}>
-        <Icon name={icon} size={36} color={color} />
-      </View>
-      {amount ? (
-        <Text variant="hero" style={{ color }}>
-          {amount}
-        </Text>
-      ) : (
-        <View style={styles.emblemRoom} />
-      )}
-      <View>
-        <Text variant="strong" style={{ color }}>
-          {name}
-        </Text>
-        <Text variant="caption" style={{ color }}>
-          {caption}
-        </Text>
-      </View>
+    <Touchable onPress={onPress} style={styles.frame}>
+      <Gradient colors={giftGradient(name)} style={styles.face}>
+        <View style={styles.emblem}>
+          <Icon name={icon} size={36} color={brand.onDeep} />
+        </View>
+        {amount ? (
+          <Text variant="hero" style={styles.text}>
+            {amount}
+          </Text>
+        ) : (
+          <View style={styles.emblemRoom} />
+        )}
+        <View>
+          <Text variant="strong" style={styles.text}>
+            {name}
+          </Text>
+          <Text variant="caption" style={styles.text}>
+            {caption}
+          </Text>
+        </View>
+      </Gradient>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { flexGrow: 1 },
   face: {
     flexGrow: 1,
     gap: space.md,
@@ -79,5 +76,6 @@ const styles = StyleSheet.create({
     right: -8,
     backgroundColor: brand.sheen,
   },
+  text: { color: brand.onDeep },
   emblemRoom: { height: 48 },
 });

@@ -11,7 +11,7 @@ import { Text } from '../../components/Text';
 import { useAnswer } from '../../hooks/useAnswer';
 import { useCall } from '../../hooks/useCall';
 import { useFamily } from '../../hooks/useFamily';
-import { useOnline } from '../../hooks/useOnline';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { usePlatform } from '../../hooks/usePlatform';
 import { formatDayWithYear } from '../../i18n/dates';
 
@@ -63,7 +63,7 @@ export function GiftCodeSheet({ giftCard, onClose }: Props) {
       variant="secondary"
       label={t(used ? 'spend.wallet.markUnused' : 'spend.wallet.markUsed')}
       busy={mark.busy}
-      disabledReason={useOnline() ? undefined : t('spend.offline')}
+      disabledReason={useOfflineReason()}
       onPress={toggleUsed}
     />
   );

@@ -7,10 +7,12 @@ import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { HeroBalance } from '../../components/HeroBalance';
 import { Loaded } from '../../components/Loaded';
+import { Loading } from '../../components/Loading';
 import { Section } from '../../components/Section';
 import { Tag } from '../../components/Tag';
 import { useAnswer } from '../../hooks/useAnswer';
 import { useLive } from '../../hooks/useLive';
+import { useOnline } from '../../hooks/useOnline';
 import { PriceNotice } from '../Invest/PriceNotice';
 import { StockRow } from '../Invest/StockRow';
 import { usePriceMinute } from '../Invest/usePriceMinute';
@@ -67,6 +69,9 @@ function Portfolio({ holdings }: { holdings: Holding[] }) {
   const { t } = useTranslation();
   const symbols = holdings.map(({ symbol }) => symbol);
   const quotes = useAnswer('quoteStocks', { symbols }, usePriceMinute());
+  if (useOnline() && !quotes.data && !quotes.failed) {
+    return <Loading rows={2} />;
+  }
   const valued = holdings.map(holding => {
     const quote = quotes.data?.find(({ symbol }) => symbol === holding.symbol);
     return {
