@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 
-export function NoChildren() {
+export function NoChildren({ hint }: { hint?: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <EmptyState
       icon="account-child"
       title={t('chores.noChildren.title')}
-      hint={t('chores.noChildren.hint')}
+      hint={hint ?? t('chores.noChildren.hint')}
       action={{
         label: t('chores.noChildren.add'),
         onPress: () => navigation.navigate('ChildForm', {}),

@@ -1,15 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { familyChildren } from '../../../domain/queries/family';
 import type { Child } from '../../../domain/records/family';
 import { ChildPicker } from '../../components/ChildPicker';
-import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { useChild } from '../../hooks/useFamily';
 import { useLive } from '../../hooks/useLive';
 import { useIsParent, useSession } from '../../hooks/useSession';
+import { NoChildren } from '../Chores/NoChildren';
 
 export interface ChildFormProps {
   title: string;
@@ -27,7 +26,6 @@ interface Props {
 /** A screen about one child's money: a child's own, or whichever child a parent picks. */
 export function ForChild({ title, childId, Form }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isParent = useIsParent();
   const [pickedId, pick] = useState(useSession().childId ?? childId);
   const [oldest] = useLive(isParent ? familyChildren() : null).data ?? [];
@@ -41,17 +39,7 @@ export function ForChild({ title, childId, Form }: Props) {
   return (
     <Screen title={title}>
       <Loaded live={child}>
-        {() => (
-          <EmptyState
-            icon="account-child"
-            title={t('money.noChild.title')}
-            hint={t('money.noChild.hint')}
-            action={{
-              label: t('money.noChild.action'),
-              onPress: () => navigation.navigate('ChildForm', {}),
-            }}
-          />
-        )}
+        {() => <NoChildren hint={t('money.noChild')} />}
       </Loaded>
     </Screen>
   );

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '../../components/Button';
 import { HeroBalance } from '../../components/HeroBalance';
 import { Loaded } from '../../components/Loaded';
+import { Stack } from '../../components/Stack';
 import { useFunds } from '../../hooks/useBalances';
 
 interface Props {
@@ -15,14 +16,16 @@ export function FundsHero({ hint, action }: Props) {
   return (
     <Loaded live={useFunds()} rows={1}>
       {({ balanceCents }) => (
-        <HeroBalance
-          label={t('money.familyBalance')}
-          cents={balanceCents}
-          hint={hint}
-          action={
-            balanceCents > 0 && <Button compact variant="quiet" {...action} />
-          }
-        />
+        <Stack gap="sm">
+          <HeroBalance
+            label={t('money.familyBalance')}
+            cents={balanceCents}
+            hint={hint}
+          />
+          {balanceCents > 0 && (
+            <Button compact variant="secondary" icon="bank-minus" {...action} />
+          )}
+        </Stack>
       )}
     </Loaded>
   );
