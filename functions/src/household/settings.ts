@@ -36,11 +36,7 @@ export const setMyTexts: Handler<'setMyTexts'> = {
       await closeParentPrompts(work, parent.id);
     } else if (!(await countUse(work, OPT_IN_TEXTS, parent.id))) {
       // If the carrier still blocks the number, this text finds out now rather than on Thursday.
-      textParent(
-        work,
-        parent,
-        'TidyPenny: Texts are on. Reply STOP to opt out.',
-      );
+      textParent(work, parent, 'Texts are on. Reply STOP to opt out.');
     }
   },
 };
