@@ -93,7 +93,7 @@ export const ChoreTile = memo(({ instance, onNote }: TodayChoreProps) => {
 
 const useStyles = makeStyles(({ colors }) => ({
   tile: {
-    width: '48%',
+    width: '47.5%',
     gap: 0,
     padding: space.sm,
     paddingBottom: 0,

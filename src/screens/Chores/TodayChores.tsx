@@ -1,7 +1,6 @@
 import { partition } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { isDone } from '../../../domain/chores/states';
 import type { ChoreInstance } from '../../../domain/records/chores';
 import { Card } from '../../components/Card';
@@ -77,7 +76,7 @@ export function TodayChores({ childId, pictures }: Props) {
         stars={pictures}
       />
       {pictures ? (
-        <Row wrap align="stretch" justify="space-between" style={styles.tiles}>
+        <Row wrap align="stretch" justify="space-between">
           {chores}
         </Row>
       ) : (
@@ -108,5 +107,3 @@ export function TodayChores({ childId, pictures }: Props) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ tiles: { columnGap: 0 } });
