@@ -2,6 +2,7 @@ import type { ComponentProps } from 'react';
 import type { CallInput, CallName, CallResult } from '../../domain/calls';
 import { useCall } from '../hooks/useCall';
 import { useOfflineReason } from '../hooks/useOfflineReason';
+import { useWhileMounted } from '../hooks/useWhileMounted';
 import { ConfirmSheet } from './ConfirmSheet';
 
 interface Props<N extends CallName>
@@ -22,12 +23,13 @@ export function ConfirmCall<N extends CallName>({
   ...sheet
 }: Props<N>) {
   const { run, busy, error } = useCall(name);
+  const close = useWhileMounted(sheet.onClose);
   const offline = useOfflineReason();
 
   async function confirm() {
     const outcome = await run(input);
     if (outcome.ok) {
-      sheet.onClose();
+      close();
       onDone?.(outcome.result);
     }
   }

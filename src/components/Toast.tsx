@@ -1,15 +1,9 @@
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useMemo,
-  useState,
-  type PropsWithChildren,
-} from 'react';
+import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useEased } from '../hooks/useEased';
+import { ToastContext } from '../hooks/useToast';
 import { makeStyles } from '../theme/makeStyles';
 import { radius, space } from '../theme/scales';
 import { Text } from './Text';
@@ -17,16 +11,6 @@ import { Text } from './Text';
 const SHOWN_MS = 4000;
 /** Clears a tab bar with its raised button, or a screen's footer. */
 const CLEARANCE = 96;
-
-const ToastContext = createContext<{ show(text: string): void } | null>(null);
-
-export function useToast() {
-  const toast = useContext(ToastContext);
-  if (!toast) {
-    throw new Error('useToast needs a ToastProvider above it');
-  }
-  return toast;
-}
 
 function Toast({ text }: { text: string }) {
   const styles = useStyles();

@@ -14,26 +14,52 @@ import {
 } from '../store/send';
 import { useAppDispatch } from './useStore';
 
-/** One call at a time: a second tap while it is under way joins the first. */
+/**
+ * One call at a time. A second tap with the same `key` joins the first. Any other, such as a switch
+ * that is flipped back, shows at once and is sent in its turn.
+ */
 function useSending<N extends CallName>() {
   const dispatch = useAppDispatch();
-  const flight = useRef<Promise<Outcome<CallResult<N>>>>(undefined);
+  const latest = useRef<{
+    key: string;
+    answer: Promise<Outcome<CallResult<N>>>;
+  }>(undefined);
   const [{ busy, cause }, setStatus] = useState<{
     busy: boolean;
     cause?: Cause;
   }>({ busy: false });
 
-  async function fly(sending: Sending<N>, expect: Expectation[]) {
+  function launch(
+    key: string,
+    sending: Sending<N>,
+    expect: Expectation[] = [],
+  ) {
+    const earlier = latest.current;
+    if (earlier?.key === key) {
+      return earlier.answer;
+    }
+    const inTurn: Sending<N> = earlier
+      ? () => earlier.answer.then(() => dispatch(sending))
+      : sending;
     setStatus({ busy: true });
-    const outcome = await dispatch(optimistically(expect, sending));
-    flight.current = undefined;
-    setStatus({ busy: false, cause: outcome.ok ? undefined : outcome.cause });
-    return outcome;
+    const answer: Promise<Outcome<CallResult<N>>> = dispatch(
+      optimistically(expect, inTurn),
+    ).then(outcome => {
+      if (latest.current?.answer === answer) {
+        latest.current = undefined;
+        setStatus({
+          busy: false,
+          cause: outcome.ok ? undefined : outcome.cause,
+        });
+      }
+      return outcome;
+    });
+    latest.current = { key, answer };
+    return answer;
   }
 
   return {
-    launch: (sending: Sending<N>, expect: Expectation[] = []) =>
-      (flight.current ??= fly(sending, expect)),
+    launch,
     /** `error` words the last failure, until the next try. */
     status: { busy, cause, error: cause && describeCause(cause) },
   };
@@ -44,7 +70,7 @@ export function useCall<N extends CallName>(name: N) {
   return {
     ...status,
     run: (input: CallInput<N>, options?: { expect?: Expectation[] }) =>
-      launch(send(name, input), options?.expect),
+      launch(JSON.stringify(input), send(name, input), options?.expect),
   };
 }
 
@@ -68,6 +94,7 @@ export function useMoneyCall<N extends OperationName>(name: N) {
       operationId: string;
     };
     return launch(
+      operationId,
       sendUntilKnown(name, input, summary, () => setUnknown(true)),
       expect,
     ).finally(() => setUnknown(false));

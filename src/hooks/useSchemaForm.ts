@@ -5,16 +5,22 @@ import {
   type FieldValues,
   type Path,
 } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 import { cause, readCause } from '../../domain/refusal';
 import type { Outcome } from '../api/api';
 import { describeCause } from '../i18n/describeCause';
+import { useToast } from './useToast';
+import { useIsMounted } from './useWhileMounted';
 
 /** A form checked by a schema. Name its fields as the call does, and a refusal lands beside its field. */
 export function useSchemaForm<Typed extends FieldValues, Checked>(
   schema: z.ZodType<Checked, Typed>,
   defaultValues: DefaultValues<NoInfer<Typed>>,
 ) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const isMounted = useIsMounted();
   const form = useForm<Typed, unknown, Checked>({
     resolver: standardSchemaResolver(schema),
     defaultValues,
@@ -29,6 +35,13 @@ export function useSchemaForm<Typed extends FieldValues, Checked>(
       const outcome = await send(values);
       if (outcome.ok) {
         return onDone?.(outcome.result, values);
+      }
+      if (!isMounted() && outcome.refused) {
+        return toast.show(
+          t('common.refusedAfterLeaving', {
+            cause: describeCause(outcome.cause),
+          }),
+        );
       }
       const { code, params, field } = outcome.cause;
       const name = field && field in form.getValues() ? field : 'root';

@@ -6,9 +6,9 @@ import { cause } from '../../../domain/refusal';
 import { Button } from '../../components/Button';
 import { PhoneField } from '../../components/form/PhoneField';
 import { useCall } from '../../hooks/useCall';
+import { useFinish } from '../../hooks/useFinish';
 import { useParents } from '../../hooks/useParents';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useFinish } from '../Money/useFinish';
 import { EntryForm } from '../SignIn/EntryForm';
 import { TextedCodeField, textedCodeSchema } from '../SignIn/TextedCodeField';
 

@@ -8,10 +8,10 @@ import { ErrorBanner } from '../../components/ErrorBanner';
 import { Intro } from '../../components/Intro';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
-import { useToast } from '../../components/Toast';
 import { useCall } from '../../hooks/useCall';
 import { useParents } from '../../hooks/useParents';
 import { usePlatform } from '../../hooks/usePlatform';
+import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/types';
 
 function NewCode({ code }: { code: string }) {

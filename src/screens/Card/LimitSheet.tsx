@@ -10,6 +10,7 @@ import { Sheet } from '../../components/Sheet';
 import { useCall } from '../../hooks/useCall';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useWhileMounted } from '../../hooks/useWhileMounted';
 import { DailyLimitField } from './DailyLimitField';
 
 const schema = z.object({ dailyLimitCents: typedAmount(dailyLimitField) });
@@ -22,6 +23,7 @@ interface Props {
 export function LimitSheet({ card, onClose }: Props) {
   const { t } = useTranslation();
   const setLimit = useCall('setCardLimit');
+  const close = useWhileMounted(onClose);
   const form = useSchemaForm(schema, {
     dailyLimitCents: plainAmount(card.dailyLimitCents),
   });
@@ -32,7 +34,7 @@ export function LimitSheet({ card, onClose }: Props) {
       disabledReason={useOfflineReason()}
       onPress={form.submit(
         limit => setLimit.run({ cardId: card.id, ...limit }),
-        onClose,
+        close,
       )}
     />
   );

@@ -21,10 +21,10 @@ import { Screen } from '../../components/Screen';
 import { useCall, useOperationId } from '../../hooks/useCall';
 import { useToday } from '../../hooks/useClock';
 import { useChildren } from '../../hooks/useFamily';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useFinish } from '../../hooks/useFinish';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { ScreenProps } from '../../navigation/types';
-import { useFinish } from '../Money/useFinish';
 import { AWAY_ICONS } from './awayIcons';
 
 const checked = z.object(awayFields).check(...awayChecks);

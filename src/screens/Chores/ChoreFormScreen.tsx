@@ -14,11 +14,11 @@ import { Text } from '../../components/Text';
 import { useCall, useOperationId } from '../../hooks/useCall';
 import { useToday } from '../../hooks/useClock';
 import { useChildren } from '../../hooks/useFamily';
+import { useFinish } from '../../hooks/useFinish';
 import { useLive } from '../../hooks/useLive';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { ScreenProps } from '../../navigation/types';
-import { useFinish } from '../Money/useFinish';
 import { ChoreFields } from './ChoreFields';
 import {
   blankChore,
@@ -43,7 +43,7 @@ function ChoreForm({ initial, chore }: { initial: TypedChore; chore?: Chore }) {
   );
   const [deleted, setDeleted] = useState(false);
   useEffect(() => {
-    if (deleted) {
+    if (deleted && navigation.isFocused()) {
       navigation.goBack();
     }
   }, [deleted, navigation]);

@@ -7,10 +7,10 @@ import { Card } from '../../components/Card';
 import { IconBadge } from '../../components/IconBadge';
 import { RowContent } from '../../components/RowContent';
 import { Section } from '../../components/Section';
-import { useToast } from '../../components/Toast';
 import { useCall } from '../../hooks/useCall';
 import { useHeldRows } from '../../hooks/useHeldRows';
 import { useOnline } from '../../hooks/useOnline';
+import { useToast } from '../../hooks/useToast';
 import { describeCause } from '../../i18n/describeCause';
 import { pictureOf } from './choreIcons';
 

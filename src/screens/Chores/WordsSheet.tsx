@@ -7,6 +7,7 @@ import { DiscardSheet } from '../../components/form/DiscardSheet';
 import { Field } from '../../components/form/Field';
 import { Input } from '../../components/Input';
 import { Sheet } from '../../components/Sheet';
+import { useWhileMounted } from '../../hooks/useWhileMounted';
 import { describeCause } from '../../i18n/describeCause';
 
 const wordsField = noteField(MAX_NOTE_LENGTH);
@@ -33,13 +34,14 @@ export function WordsSheet({
   const [typed, setTyped] = useState(initial);
   const [leaving, setLeaving] = useState(false);
   const [status, setStatus] = useState<{ busy?: true; error?: string }>({});
+  const close = useWhileMounted(onClose);
   const label = t(`chores.${kind}.label`);
 
   async function send() {
     const { success, data } = wordsField.safeParse(typed);
     setStatus({ busy: true });
     const error = success ? await onSend(data) : describeCause(TOO_LONG);
-    return error ? setStatus({ error }) : onClose();
+    return error ? setStatus({ error }) : close();
   }
 
   if (leaving) {
@@ -47,7 +49,7 @@ export function WordsSheet({
       <DiscardSheet onConfirm={onClose} onClose={() => setLeaving(false)} />
     );
   }
-  const close = typed === initial ? onClose : () => setLeaving(true);
+  const leave = typed === initial ? onClose : () => setLeaving(true);
   const button = (
     <Button
       variant={kind === 'reason' ? 'danger' : 'primary'}
@@ -57,7 +59,7 @@ export function WordsSheet({
     />
   );
   return (
-    <Sheet visible title={title} onClose={close} footer={button}>
+    <Sheet visible title={title} onClose={leave} footer={button}>
       <Field label={label} hint={t(`chores.${kind}.hint`)} error={status.error}>
         <Input
           multiline

@@ -1,6 +1,6 @@
 import type { ChoreInstance } from '../../../domain/records/chores';
-import { useToast } from '../../components/Toast';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useToast } from '../../hooks/useToast';
 import { describeCause } from '../../i18n/describeCause';
 import { queueTick } from '../../store/tickQueue';
 

@@ -8,10 +8,11 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { PinField } from '../../components/form/PinField';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
-import { useToast } from '../../components/Toast';
 import { useCall } from '../../hooks/useCall';
 import { useChildren } from '../../hooks/useFamily';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useToast } from '../../hooks/useToast';
+import { useWhileMounted } from '../../hooks/useWhileMounted';
 
 const schema = familyCalls.resetPin.input.pick({ pin: true });
 
@@ -20,12 +21,13 @@ function ResetPinSheet({ child, onClose }: { child: Child; onClose(): void }) {
   const toast = useToast();
   const { id: childId, displayName: name } = child;
   const reset = useCall('resetPin');
+  const close = useWhileMounted(onClose);
   const form = useSchemaForm(schema, { pin: '' });
   const submit = form.submit(
     ({ pin }) => reset.run({ childId, pin }),
     () => {
       toast.show(t('devices.pins.done', { name }));
-      onClose();
+      close();
     },
   );
   return (

@@ -5,10 +5,11 @@ import { Button } from '../../components/Button';
 import { ConfirmCall } from '../../components/ConfirmCall';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { Sheet } from '../../components/Sheet';
-import { useToast } from '../../components/Toast';
 import { useCall } from '../../hooks/useCall';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSession } from '../../hooks/useSession';
+import { useToast } from '../../hooks/useToast';
+import { useWhileMounted } from '../../hooks/useWhileMounted';
 import { SignOutSheet } from '../Account/SignOutSheet';
 import {
   DeviceChildrenField,
@@ -27,6 +28,7 @@ function PairedDeviceSheet({
 }: Props & { onRevoke(): void }) {
   const { t } = useTranslation();
   const save = useCall('setDeviceChildren');
+  const close = useWhileMounted(onClose);
   const form = useSchemaForm(deviceChildrenSchema, {
     childIds: device.userIds,
   });
@@ -37,7 +39,7 @@ function PairedDeviceSheet({
         busy={save.busy}
         onPress={form.submit(
           chosen => save.run({ ...chosen, deviceId: device.id }),
-          onClose,
+          close,
         )}
       />
       <Button

@@ -4,7 +4,7 @@ import type { Parent } from '../../../domain/records/family';
 import { Card } from '../../components/Card';
 import { ConfirmCall } from '../../components/ConfirmCall';
 import { ListRow } from '../../components/ListRow';
-import { useToast } from '../../components/Toast';
+import { useToast } from '../../hooks/useToast';
 
 const ACTIONS = [
   { call: 'handOverOwnership', icon: 'crown', tone: 'amber' },

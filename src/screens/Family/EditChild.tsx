@@ -5,8 +5,8 @@ import { plainAmount } from '../../../domain/money';
 import type { Child } from '../../../domain/records/family';
 import { Button } from '../../components/Button';
 import { useCall } from '../../hooks/useCall';
+import { useFinish } from '../../hooks/useFinish';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useFinish } from '../Money/useFinish';
 import { ChildFields } from './ChildFields';
 import { editedChildSchema } from './childSchemas';
 

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { goalForm, MAX_GOALS, placeForGoal } from '../../../domain/goals';
@@ -11,6 +10,7 @@ import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { TextField } from '../../components/form/TextField';
 import { storedIcon } from '../../components/Icon';
 import { Screen } from '../../components/Screen';
+import { useFinish } from '../../hooks/useFinish';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSession } from '../../hooks/useSession';
@@ -28,7 +28,7 @@ interface Props {
 
 export function GoalForm({ title, goals, goal }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const finish = useFinish();
   const { clock } = usePlatform();
   const childId = useSession().userId;
   const { save, busy, disabledReason } = useGoalWrites();
@@ -59,7 +59,7 @@ export function GoalForm({ title, goals, goal }: Props) {
             cause: { code: 'tooManyGoals', params: { max: MAX_GOALS } },
           };
     },
-    () => navigation.isFocused() && navigation.goBack(),
+    () => finish(),
   );
 
   return (

@@ -8,6 +8,7 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { Sheet } from '../../components/Sheet';
 import { SheetRow } from '../../components/SheetRow';
+import { useWhileMounted } from '../../hooks/useWhileMounted';
 import { useGoalWrites } from './useGoalWrites';
 
 interface Props {
@@ -23,7 +24,8 @@ export function GoalSheet({ goal, goals, onClose }: Props) {
   const navigation = useNavigation();
   const { save, remove, ...status } = useGoalWrites();
   const [removing, setRemoving] = useState(false);
-  const closeIfDone = ({ ok }: Outcome<void>) => ok && onClose();
+  const close = useWhileMounted(onClose);
+  const closeIfDone = ({ ok }: Outcome<void>) => ok && close();
 
   if (removing) {
     return (

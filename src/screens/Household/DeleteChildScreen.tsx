@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmCall } from '../../components/ConfirmCall';
-import { useToast } from '../../components/Toast';
 import { useChild } from '../../hooks/useFamily';
+import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/types';
 import { LeavingChecklist } from './LeavingChecklist';
 

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmCall } from '../../components/ConfirmCall';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
-import { useToast } from '../../components/Toast';
 import { useChildren, useFamily } from '../../hooks/useFamily';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useToast } from '../../hooks/useToast';
 import { signOut } from '../../store/signIn';
 import { LeavingChecklist } from './LeavingChecklist';
 

@@ -5,6 +5,7 @@ import { Sheet } from '../../components/Sheet';
 import { useCall } from '../../hooks/useCall';
 import { useFamily } from '../../hooks/useFamily';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useWhileMounted } from '../../hooks/useWhileMounted';
 import { SaveButton } from './SaveButton';
 
 const schema = settingsSchema.pick({ textTime: true });
@@ -13,6 +14,7 @@ export function TextTimeSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   const { textTime } = useFamily();
   const { run, busy } = useCall('updateSettings');
+  const close = useWhileMounted(onClose);
   const { control, submit, error } = useSchemaForm(schema, { textTime });
   return (
     <Sheet
@@ -20,7 +22,7 @@ export function TextTimeSheet({ onClose }: { onClose(): void }) {
       title={t('household.textTime.title')}
       onClose={onClose}
       footer={
-        <SaveButton busy={busy} error={error} onPress={submit(run, onClose)} />
+        <SaveButton busy={busy} error={error} onPress={submit(run, close)} />
       }
     >
       <DateField

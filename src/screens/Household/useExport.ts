@@ -1,8 +1,9 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { Refusal } from '../../../domain/refusal';
 import { useToday } from '../../hooks/useClock';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useIsMounted } from '../../hooks/useWhileMounted';
 import { describeCause } from '../../i18n/describeCause';
 import type { SharedFile } from '../../services/platform';
 import { send } from '../../store/send';
@@ -16,27 +17,20 @@ export function useExport(build: (ask: Ask) => Promise<SharedFile>) {
   const [status, setStatus] = useState<{ busy: boolean; error?: string }>({
     busy: false,
   });
-  const wanted = useRef(false);
-  useEffect(
-    () => () => {
-      wanted.current = false;
-    },
-    [],
-  );
+  const isMounted = useIsMounted();
 
   const ask: Ask = async (name, input) => {
     const outcome = await dispatch(send(name, input));
     if (!outcome.ok) {
       throw new Refusal(outcome.cause);
     }
-    if (!wanted.current) {
+    if (!isMounted()) {
       throw new Error('The export was abandoned');
     }
     return outcome.result;
   };
 
   async function start() {
-    wanted.current = true;
     setStatus({ busy: true });
     try {
       const file = await build(ask);

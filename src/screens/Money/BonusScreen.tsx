@@ -18,6 +18,7 @@ import { Screen } from '../../components/Screen';
 import { useAreas, useFunds } from '../../hooks/useBalances';
 import { useMoneyCall } from '../../hooks/useCall';
 import { useFamily } from '../../hooks/useFamily';
+import { useFinish } from '../../hooks/useFinish';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { ScreenProps } from '../../navigation/types';
 import { expectAreas } from './expectAreas';
@@ -26,7 +27,6 @@ import { MoneyFooter } from './MoneyFooter';
 import { RecentBonuses } from './RecentBonuses';
 import { ShortFunds } from './ShortFunds';
 import { typedCents } from './typedCents';
-import { useFinish } from './useFinish';
 
 const schema = z.object({
   amountCents: typedAmount(bonusAmount),

@@ -12,6 +12,7 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useAreas } from '../../hooks/useBalances';
 import { useMoneyCall } from '../../hooks/useCall';
+import { useFinish } from '../../hooks/useFinish';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { ScreenProps } from '../../navigation/types';
 import { areaLooks } from '../../theme/areas';
@@ -21,7 +22,6 @@ import { expectAreas } from './expectAreas';
 import { ForChild, type ChildFormProps } from './ForChild';
 import { MoneyFooter } from './MoneyFooter';
 import { typedCents } from './typedCents';
-import { useFinish } from './useFinish';
 
 /** An area that is left blank gives nothing. */
 const partOf = (area: Area | undefined) =>

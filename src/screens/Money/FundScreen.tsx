@@ -67,7 +67,9 @@ export default function FundScreen({ route, navigation }: ScreenProps<'Fund'>) {
       label={t(`money.fund.pay${amountCents ? '' : 'Blank'}`, { amountCents })}
       onPress={form.submit(send, ({ topUpId, checkoutUrl }) => {
         follow(topUpId);
-        openCheckout(checkoutUrl);
+        if (navigation.isFocused()) {
+          openCheckout(checkoutUrl);
+        }
       })}
     />
   );

@@ -4,11 +4,12 @@ import { planTakeBack, TAKE_BACK_DAYS } from '../../../domain/bonuses';
 import { Bonuses, type Bonus } from '../../../domain/records/money';
 import { Loaded } from '../../components/Loaded';
 import { Text } from '../../components/Text';
-import { useToast } from '../../components/Toast';
 import { useAreas } from '../../hooks/useBalances';
 import { useMoneyCall } from '../../hooks/useCall';
 import { useNow } from '../../hooks/useClock';
 import { useRecord } from '../../hooks/useLive';
+import { useToast } from '../../hooks/useToast';
+import { useWhileMounted } from '../../hooks/useWhileMounted';
 import { MoneyFooter } from './MoneyFooter';
 
 function Offer({ bonus, onDone }: { bonus: Bonus; onDone(): void }) {
@@ -16,6 +17,7 @@ function Offer({ bonus, onDone }: { bonus: Bonus; onDone(): void }) {
   const toast = useToast();
   const now = useNow();
   const areas = useAreas(bonus.childId);
+  const close = useWhileMounted(onDone);
   const call = useMoneyCall('takeBackBonus');
   if (!areas.data) {
     return <Loaded live={areas} rows={1} />;
@@ -37,7 +39,7 @@ function Offer({ bonus, onDone }: { bonus: Bonus; onDone(): void }) {
     const outcome = await call.run({ bonusId: bonus.id }, { summary });
     if (outcome.ok) {
       toast.show(t('money.takeBack.done', outcome.result));
-      onDone();
+      close();
     }
   }
 

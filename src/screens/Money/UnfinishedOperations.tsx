@@ -2,10 +2,10 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Text } from '../../components/Text';
-import { useToast } from '../../components/Toast';
 import { useCall } from '../../hooks/useCall';
 import { useOnline } from '../../hooks/useOnline';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useToast } from '../../hooks/useToast';
 import { operationEnded, type Operation } from '../../store/operations';
 import type { OperationName } from '../../store/send';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useToast } from '../../components/Toast';
 import { usePlatform } from '../../hooks/usePlatform';
+import { useToast } from '../../hooks/useToast';
 
 export function useOpenCheckout() {
   const { t } = useTranslation();

@@ -8,10 +8,10 @@ import {
 import { Paydays, type Payday } from '../../../domain/records/payday';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { MoneyButton } from '../../components/MoneyButton';
-import { useToast } from '../../components/Toast';
 import { useFunds } from '../../hooks/useBalances';
 import { useMoneyCall } from '../../hooks/useCall';
 import { useToday } from '../../hooks/useClock';
+import { useToast } from '../../hooks/useToast';
 import { expectChange } from '../../store/expectChange';
 import { RebuildButton } from './RebuildButton';
 import { useShortfall } from './useShortfall';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Requests, type Request } from '../../../domain/records/requests';
-import { useToast } from '../../components/Toast';
 import { useMoneyCall } from '../../hooks/useCall';
+import { useToast } from '../../hooks/useToast';
 import { describeCause } from '../../i18n/describeCause';
 import { expectChange } from '../../store/expectChange';
 import { requestTitle } from './looks';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { devicesCalls } from '../../../domain/calls/devices';
 import { TextField } from '../../components/form/TextField';
+import { useFinish } from '../../hooks/useFinish';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useAppDispatch } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/types';
 import { deviceChanged } from '../../store/device';
 import { EntryForm } from './EntryForm';
 import { LetterCodeField } from './LetterCodeField';
@@ -12,21 +12,18 @@ import { useEntryCall } from './useEntryCall';
 
 const schema = devicesCalls.pairDevice.input.omit({ deviceName: true });
 
-export default function EnterPairingCodeScreen({
-  navigation,
-}: ScreenProps<'EnterPairingCode'>) {
+export default function EnterPairingCodeScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { deviceName } = usePlatform();
+  const finish = useFinish();
   const call = useEntryCall('pairDevice');
   const form = useSchemaForm(schema, { familyCode: '', code: '' });
   const submit = form.submit(
     codes => call.run({ ...codes, deviceName }),
     pairing => {
       dispatch(deviceChanged({ pairing }));
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      finish();
     },
   );
   return (

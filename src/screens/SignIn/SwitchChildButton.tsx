@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { useToast } from '../../components/Toast';
 import { useOnline } from '../../hooks/useOnline';
 import { useAppDispatch } from '../../hooks/useStore';
+import { useToast } from '../../hooks/useToast';
 import { signOut } from '../../store/signIn';
 
 /** Returns to the PIN pad. Offline no PIN could be checked, so the child stays signed in. */

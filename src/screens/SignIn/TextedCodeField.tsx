@@ -8,8 +8,8 @@ import { Card } from '../../components/Card';
 import { FieldError } from '../../components/form/FieldError';
 import { TextField } from '../../components/form/TextField';
 import { Text } from '../../components/Text';
-import { useToast } from '../../components/Toast';
 import { useCall } from '../../hooks/useCall';
+import { useToast } from '../../hooks/useToast';
 
 export const textedCodeSchema = z.object({ code: oneTimeCodeField });
 

@@ -13,6 +13,7 @@ import { useCall } from '../../hooks/useCall';
 import { useFamily } from '../../hooks/useFamily';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { usePlatform } from '../../hooks/usePlatform';
+import { useWhileMounted } from '../../hooks/useWhileMounted';
 import { formatDayWithYear } from '../../i18n/dates';
 
 function Code({ code }: { code: string }) {
@@ -52,10 +53,11 @@ export function GiftCodeSheet({ giftCard, onClose }: Props) {
     localDay(useFamily().utcOffsets, giftCard.purchasedAt),
   );
   const revealed = useAnswer('revealGiftCode', { childId, giftCardId });
+  const close = useWhileMounted(onClose);
   const mark = useCall('markGiftCard');
   async function toggleUsed() {
     if ((await mark.run({ childId, giftCardId, used: !used })).ok) {
-      onClose();
+      close();
     }
   }
   const footer = (
