@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { space } from '../theme/scales';
 import type { Tone } from '../theme/tones';
 import { Button, type ButtonProps } from './Button';
@@ -15,6 +16,8 @@ type Props = PropsWithChildren<{
   tone?: Tone;
   /** The button that fills the emptiness. */
   action?: ButtonProps;
+  /** It takes the place of what the person was doing, so a screen reader says the title. */
+  announced?: boolean;
 }>;
 
 export function EmptyState({
@@ -23,8 +26,10 @@ export function EmptyState({
   hint,
   tone,
   action,
+  announced,
   children,
 }: Props) {
+  useAnnouncement(announced ? title : undefined);
   return (
     <Stack gap="lg" align="center" style={styles.empty}>
       <IconBadge icon={icon} tone={tone} size={120} />

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useOnline } from '../hooks/useOnline';
 import { Banner } from './Banner';
 import { Button, type ButtonProps } from './Button';
@@ -12,6 +13,7 @@ interface Props extends ButtonProps {
 export function MoneyButton({ checking, disabledReason, ...button }: Props) {
   const { t } = useTranslation();
   const usable = useOnline() || button.busy;
+  useAnnouncement(checking ? t('common.checking') : undefined);
   return (
     <>
       {checking && <Banner icon="sync" text={t('common.checking')} />}

@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEased } from '../hooks/useEased';
+import { useModalTurn } from '../hooks/useModalTurn';
 import { makeStyles } from '../theme/makeStyles';
 import { contentColumn, radius, space } from '../theme/scales';
 import { IconButton } from './IconButton';
@@ -91,9 +92,13 @@ function OpenSheet({
   );
 }
 
+function SheetInTurn(sheet: Omit<SheetProps, 'visible'>) {
+  return useModalTurn() ? <OpenSheet {...sheet} /> : null;
+}
+
 /** It closes at once, because iOS won't open a second sheet while the first is still leaving. */
 export function Sheet({ visible, ...sheet }: SheetProps) {
-  return visible ? <OpenSheet {...sheet} /> : null;
+  return visible ? <SheetInTurn {...sheet} /> : null;
 }
 
 const useStyles = makeStyles(({ colors }) => ({

@@ -31,6 +31,7 @@ export function PairingCodes({ code, expiresAt, onRestart }: Props) {
   if (paired) {
     return (
       <EmptyState
+        announced
         icon="check-circle"
         tone="emerald"
         title={t('devices.pair.done', { name: paired.name })}
@@ -42,6 +43,7 @@ export function PairingCodes({ code, expiresAt, onRestart }: Props) {
   if (expired) {
     return (
       <EmptyState
+        announced
         icon="timer-sand-complete"
         tone="amber"
         title={t('devices.pair.expired')}

@@ -25,6 +25,8 @@ interface Props extends PropsWithChildren {
 export function ChildFields({ job, error, save, children }: Props) {
   const { t } = useTranslation();
   const { control, formState } = useFormContext<TypedChild>();
+  // A phone's picker opens on the latest date that it allows.
+  const youngestYear = Number(useToday().slice(0, 4)) - MIN_AGE;
   const atFault = Object.keys(formState.errors).some(name => name !== 'root');
   const footer = (
     <>
@@ -46,7 +48,7 @@ export function ChildFields({ job, error, save, children }: Props) {
       <DateField
         control={control}
         name="birthDate"
-        max={useToday()}
+        max={`${youngestYear}-12-31`}
         label={t('family.child.birthDate')}
         hint={t('family.child.birthDateHint', { min: MIN_AGE, max: MAX_AGE })}
       />

@@ -52,7 +52,7 @@ function InviteForm() {
 
 function OpenInvite({ invite }: { invite: Invite }) {
   const { t } = useTranslation();
-  const { shareText } = usePlatform();
+  const { shareText, reportCrash } = usePlatform();
   const withdraw = useCall('withdrawInvite');
   const facts = {
     phone: formatPhone(invite.phone),
@@ -75,7 +75,9 @@ function OpenInvite({ invite }: { invite: Invite }) {
           variant="secondary"
           icon="share-variant"
           label={t('family.invite.share')}
-          onPress={() => shareText(t('family.invite.message', facts))}
+          onPress={() =>
+            shareText(t('family.invite.message', facts)).catch(reportCrash)
+          }
         />
         <Button
           grow

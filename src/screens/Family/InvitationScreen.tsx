@@ -5,6 +5,7 @@ import { familyCalls } from '../../../domain/calls/family';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CheckRow } from '../../components/CheckRow';
+import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { ScreenProps } from '../../navigation/types';
@@ -69,6 +70,7 @@ export default function InvitationScreen({
         label={t('family.join.startOwn')}
         onPress={() => navigation.navigate('FamilySetup', { proof })}
       />
+      <DiscardGuard control={form.control} />
     </EntryForm>
   );
 }

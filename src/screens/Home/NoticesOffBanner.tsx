@@ -5,12 +5,13 @@ import { openNoticeSettings } from '../../store/notices';
 import { useDismissal } from './useDismissal';
 import { useNoticePermission } from './useNoticePermission';
 
-export function NoticesOffBanner() {
+/** A `lasting` one cannot be put away: Settings must always say why no notice arrives. */
+export function NoticesOffBanner({ lasting }: { lasting?: boolean }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { denied } = useNoticePermission();
   const { dismissed, dismiss } = useDismissal('noticesOff');
-  if (!denied || dismissed) {
+  if (!denied || (dismissed && !lasting)) {
     return null;
   }
   return (
@@ -22,7 +23,7 @@ export function NoticesOffBanner() {
         label: t('notices.off.turnOn'),
         onPress: () => dispatch(openNoticeSettings()),
       }}
-      onDismiss={dismiss}
+      onDismiss={lasting ? undefined : dismiss}
     />
   );
 }

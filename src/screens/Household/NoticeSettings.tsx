@@ -71,7 +71,7 @@ export function NoticeSettings() {
       title={t('household.notices.title')}
       hint={t('household.notices.hint')}
     >
-      <NoticesOffBanner />
+      <NoticesOffBanner lasting />
       <Loaded live={useParents()} rows={2}>
         {({ me }) => <Switches me={me} />}
       </Loaded>

@@ -10,6 +10,7 @@ import { moveNeedsApproval, type Move } from '../../../domain/moves';
 import { Banner } from '../../components/Banner';
 import { AmountField } from '../../components/form/AmountField';
 import { Screen } from '../../components/Screen';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAreas } from '../../hooks/useBalances';
 import { useMoneyCall } from '../../hooks/useCall';
 import { useFamily } from '../../hooks/useFamily';
@@ -43,6 +44,7 @@ function MoveForm({ title, child, picker }: ChildFormProps) {
     text: string;
     asked: boolean;
   }>();
+  useAnnouncement(done?.text);
   const { from, to } = move;
   const asking = moveNeedsApproval(useFamily(), useSession().role, from);
   const job = asking ? 'ask' : 'move';

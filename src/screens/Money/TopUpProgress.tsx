@@ -73,6 +73,7 @@ export function TopUpProgress({ topUpId, onStartOver }: Props) {
   return (
     <Screen title={t('money.fund.title')} footer={footer}>
       <EmptyState
+        announced
         {...LOOKS[status]}
         title={t(`money.topUp.${status}.title`, { amountCents })}
         hint={t(`money.topUp.${status}.hint`, { balanceCents })}

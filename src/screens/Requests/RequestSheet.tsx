@@ -5,7 +5,6 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { MoneyButton } from '../../components/MoneyButton';
 import { Sheet, type SheetProps } from '../../components/Sheet';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useSession } from '../../hooks/useSession';
 
 interface Props extends Omit<SheetProps, 'visible' | 'footer'> {
@@ -18,8 +17,7 @@ export function RequestSheet({ send, sent, children, ...sheet }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { role } = useSession();
-  const headline = t(`spend.sent.${role}.title`);
-  useAnnouncement(sent ? headline : undefined);
+
   const onward = (
     <>
       {role === 'child' && (
@@ -43,9 +41,10 @@ export function RequestSheet({ send, sent, children, ...sheet }: Props) {
     >
       {sent ? (
         <EmptyState
+          announced
           icon="send-check"
           tone="emerald"
-          title={headline}
+          title={t(`spend.sent.${role}.title`)}
           hint={t(`spend.sent.${role}.hint`)}
         />
       ) : (

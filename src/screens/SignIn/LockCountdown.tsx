@@ -30,6 +30,7 @@ export function LockCountdown({ until, onOver }: Props) {
   }, []);
   return (
     <EmptyState
+      announced
       icon="lock-clock"
       tone="amber"
       title={t('signIn.lock.title')}
