@@ -9,7 +9,7 @@ const line: ((shown: boolean) => void)[] = [];
 /** Unlike useIsFocused, this also works outside every screen. */
 function useInFront() {
   const navigation = use(NavigationContext);
-  const [inFront, setInFront] = useState(true);
+  const [inFront, setInFront] = useState(() => navigation?.isFocused() ?? true);
   useEffect(
     () => navigation?.addListener('focus', () => setInFront(true)),
     [navigation],

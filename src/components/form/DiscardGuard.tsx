@@ -2,6 +2,8 @@ import {
   useNavigation,
   usePreventRemove,
   type NavigationAction,
+  useRoute,
+  StackActions,
 } from '@react-navigation/native';
 import { useState } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
@@ -13,13 +15,20 @@ export function DiscardGuard<Values extends FieldValues, Output>({
   control,
 }: Pick<BoundProps<Values, Output>, 'control'>) {
   const navigation = useNavigation();
+  const route = useRoute();
   const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({
     control,
   });
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(
     isDirty && !isSubmitting && !isSubmitSuccessful,
-    ({ data }) => setLeaving(data.action),
+    ({ data }) => {
+      // The form may lie beneath the screen that wants to leave, where its question could not be seen.
+      if (!navigation.isFocused()) {
+        navigation.dispatch(StackActions.popTo(route.name, route.params));
+      }
+      setLeaving(data.action);
+    },
   );
   if (!leaving) {
     return null;
