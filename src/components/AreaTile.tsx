@@ -9,7 +9,6 @@ import { Amount } from './Amount';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 interface Props {
   area: AreaKind;
@@ -18,18 +17,20 @@ interface Props {
   pending?: boolean;
   /** One line across the screen, in place of a square. */
   wide?: boolean;
-  onPress?(): void;
 }
 
-export function AreaTile({ area, cents, pending, wide, onPress }: Props) {
+export function AreaTile({ area, cents, pending, wide }: Props) {
   const { t } = useTranslation();
   const { Gradient } = usePlatform();
   const { gradient, icon } = areaLooks[area];
-  const shared = {
-    'aria-label': t('common.areaBalance', { area, balanceCents: cents }),
-    'aria-busy': pending,
-    style: !wide && styles.third,
-    children: (
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={t('common.areaBalance', { area, balanceCents: cents })}
+      aria-busy={pending}
+      style={!wide && styles.third}
+    >
       <Gradient colors={gradient} style={[styles.tile, wide && styles.wide]}>
         <Row gap="xs" justify="space-between" style={!wide && styles.top}>
           <View style={styles.icon}>
@@ -44,12 +45,7 @@ export function AreaTile({ area, cents, pending, wide, onPress }: Props) {
         </Text>
         <Amount cents={cents} variant="title" style={styles.text} />
       </Gradient>
-    ),
-  };
-  return onPress ? (
-    <Touchable {...shared} onPress={onPress} />
-  ) : (
-    <View {...shared} accessible role="group" />
+    </View>
   );
 }
 

@@ -13,13 +13,12 @@ interface Props {
   balances: ByArea<number>;
   /** Areas whose balance the server hasn't confirmed yet. */
   pending?: readonly AreaKind[];
-  onPress?(area: AreaKind): void;
 }
 
 const CHARACTER_WIDTH = typeScale.title.fontSize * 0.55;
 
 /** Side by side, or stacked when an amount would not fit a third of the width. */
-export function AreaTiles({ balances, pending, onPress }: Props) {
+export function AreaTiles({ balances, pending }: Props) {
   const window = useWindowDimensions();
   const [width, setWidth] = useState(window.width - 2 * space.lg);
   const longest = Math.max(
@@ -42,7 +41,6 @@ export function AreaTiles({ balances, pending, onPress }: Props) {
           cents={balances[area]}
           pending={pending?.includes(area)}
           wide={stacked}
-          onPress={onPress && (() => onPress(area))}
         />
       ))}
     </View>

@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import { CheckMark } from './CheckMark';
 import { RowContent, type RowContentProps } from './RowContent';
 import { Touchable } from './Touchable';
@@ -8,14 +7,12 @@ interface Props extends RowContentProps {
   onChange(checked: boolean): void;
   /** `radio` is one choice of several, inside a view whose role is `radiogroup`. */
   role?: 'checkbox' | 'radio';
-  disabled?: boolean;
 }
 
 export function CheckRow({
   checked,
   onChange,
   role = 'checkbox',
-  disabled,
   ...content
 }: Props) {
   const radio = role === 'radio';
@@ -23,9 +20,7 @@ export function CheckRow({
     <Touchable
       role={role}
       aria-checked={checked}
-      disabled={disabled}
       onPress={() => onChange(radio || !checked)}
-      style={disabled && styles.disabled}
     >
       <RowContent
         {...content}
@@ -36,5 +31,3 @@ export function CheckRow({
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({ disabled: { opacity: 0.5 } });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Banner } from './Banner';
 import { Button } from './Button';
+import { ErrorBanner } from './ErrorBanner';
 import { Sheet, type SheetProps } from './Sheet';
 import { Text } from './Text';
 
@@ -49,7 +49,7 @@ export function ConfirmSheet({
     <Sheet {...sheet} footer={buttons}>
       <Text muted>{text}</Text>
       {children}
-      {error ? <Banner variant="error" text={error} /> : null}
+      <ErrorBanner text={error} />
     </Sheet>
   );
 }

@@ -12,7 +12,7 @@ import { useAppSelector } from './useStore';
 /** Last week, this one and the next. */
 const WEEKS = 3;
 
-export interface LiveChart extends Live<ShownInstance[]> {
+interface LiveChart extends Live<ShownInstance[]> {
   awayDays: Day[];
   /** Scheduled days in a row with every chore done, however far back that goes. */
   streak: number;

@@ -27,3 +27,7 @@ export function useChild(childId: string): Live<Child | null> {
   const child = live.data?.find(({ id }) => id === childId) ?? null;
   return { ...live, data: live.data && child };
 }
+
+/** Empty until it is known. */
+export const useChildName = (childId: string) =>
+  useChild(childId).data?.displayName ?? '';

@@ -21,9 +21,6 @@ export const formatDayWithYear = dayAs('MMM d, yyyy');
 /** "Jan 2027" */
 export const formatShortMonth = dayAs('MMM yyyy');
 
-/** "January 2027" */
-export const formatMonth = dayAs('MMMM yyyy');
-
 /** "Today", "Yesterday", "Tomorrow", or else the day, with its year if that isn't this one. */
 export function formatRelativeDay(day: Day, today: Day): string {
   const near = (['yesterday', 'today', 'tomorrow'] as const)[

@@ -5,7 +5,7 @@ import { FieldError } from './FieldError';
 import { useField, type BoundProps } from './useField';
 
 type Props<Values extends FieldValues, Output> = BoundProps<Values, Output> &
-  Pick<SwitchRowProps, 'icon' | 'tone' | 'disabled'>;
+  Pick<SwitchRowProps, 'icon' | 'tone'>;
 
 export function SwitchField<Values extends FieldValues, Output>({
   control,

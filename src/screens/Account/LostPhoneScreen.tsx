@@ -5,7 +5,7 @@ import { familyDevices } from '../../../domain/queries/devices';
 import type { Parent } from '../../../domain/records/family';
 import { Avatar } from '../../components/Avatar';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
+import { CallButton } from '../../components/CallButton';
 import { Card } from '../../components/Card';
 import { Intro } from '../../components/Intro';
 import { Loaded } from '../../components/Loaded';
@@ -46,7 +46,7 @@ function PhoneCard({ parent }: { parent: Parent }) {
           text={t('account.lost.meanwhile')}
         />
       )}
-      <Button
+      <CallButton
         variant="secondary"
         tone={phoneLostAt ? 'emerald' : 'red'}
         label={t(`account.lost.${action}.label`)}

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { spacedCode } from '../../../domain/codes';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { CallButton } from '../../components/CallButton';
 import { CodeDisplay } from '../../components/CodeDisplay';
-import { ErrorBanner } from '../../components/ErrorBanner';
 import { Intro } from '../../components/Intro';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
@@ -52,14 +52,12 @@ export default function RecoveryCodeScreen({
   const footer = code ? (
     <Button label={t('account.recovery.kept')} onPress={navigation.goBack} />
   ) : (
-    <>
-      <ErrorBanner text={create.error} />
-      <Button
-        label={t(`account.recovery.${hasOne ? 'replace' : 'make'}`)}
-        busy={create.busy}
-        onPress={makeCode}
-      />
-    </>
+    <CallButton
+      label={t(`account.recovery.${hasOne ? 'replace' : 'make'}`)}
+      busy={create.busy}
+      error={create.error}
+      onPress={makeCode}
+    />
   );
   return (
     <Screen title={t('account.rows.RecoveryCode.title')} footer={footer}>

@@ -3,6 +3,7 @@ import { useNavigationState } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { CHILD_TOPICS, FAMILY_TOPICS } from '../../../domain/activity/filter';
 import type { ActivityEvent } from '../../../domain/activity/paging';
+import { childOptions } from '../../components/ChildPicker';
 import { ChipGroup } from '../../components/ChipGroup';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
@@ -60,10 +61,7 @@ export default function ActivityScreen({
               label={t('activity.child')}
               options={[
                 { value: null, label: t('activity.everyone') },
-                ...children.map(({ id, displayName }) => ({
-                  value: id,
-                  label: displayName,
-                })),
+                ...childOptions(children),
               ]}
               value={child?.id ?? null}
               onChange={id =>

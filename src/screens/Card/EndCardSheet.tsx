@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SpendCard } from '../../../domain/records/card';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ConfirmCall } from '../../components/ConfirmCall';
 import { Sheet } from '../../components/Sheet';
 import { SheetRow } from '../../components/SheetRow';
-import { useCall } from '../../hooks/useCall';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 
 interface Props {
@@ -13,11 +12,10 @@ interface Props {
   onClose(): void;
 }
 
-/** Offers the two ways in which a card ends. It goes when the card does. */
+/** Offers the two ways in which a card ends. */
 export function EndCardSheet({ card, onClose }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const closeCard = useCall('closeCard');
   const offline = useOfflineReason();
   const [closing, setClosing] = useState(false);
   const { id, childId, dailyLimitCents } = card;
@@ -31,17 +29,14 @@ export function EndCardSheet({ card, onClose }: Props) {
   }
 
   return closing ? (
-    <ConfirmSheet
-      visible
+    <ConfirmCall
       danger
+      name="closeCard"
+      input={{ cardId: id }}
       title={t('card.close.question')}
       text={t('card.close.text')}
       confirmLabel={t('card.close.confirm')}
       cancelLabel={t('card.close.keep')}
-      busy={closeCard.busy}
-      error={closeCard.error}
-      disabledReason={offline}
-      onConfirm={() => closeCard.run({ cardId: id })}
       onClose={onClose}
     />
   ) : (

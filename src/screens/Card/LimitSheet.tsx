@@ -4,11 +4,9 @@ import { dailyLimitField } from '../../../domain/calls/card';
 import { typedAmount } from '../../../domain/fields';
 import { plainAmount } from '../../../domain/money';
 import type { SpendCard } from '../../../domain/records/card';
-import { Button } from '../../components/Button';
-import { ErrorBanner } from '../../components/ErrorBanner';
+import { CallButton } from '../../components/CallButton';
 import { Sheet } from '../../components/Sheet';
 import { useCall } from '../../hooks/useCall';
-import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useWhileMounted } from '../../hooks/useWhileMounted';
 import { DailyLimitField } from './DailyLimitField';
@@ -28,10 +26,10 @@ export function LimitSheet({ card, onClose }: Props) {
     dailyLimitCents: plainAmount(card.dailyLimitCents),
   });
   const save = (
-    <Button
+    <CallButton
+      error={form.error}
       label={t('card.limit.save')}
       busy={setLimit.busy}
-      disabledReason={useOfflineReason()}
       onPress={form.submit(
         limit => setLimit.run({ cardId: card.id, ...limit }),
         close,
@@ -46,7 +44,6 @@ export function LimitSheet({ card, onClose }: Props) {
       footer={save}
     >
       <DailyLimitField control={form.control} name="dailyLimitCents" />
-      <ErrorBanner text={form.error} />
     </Sheet>
   );
 }

@@ -17,7 +17,6 @@ import { Text } from '../../components/Text';
 import { useToday } from '../../hooks/useClock';
 import { useChildren } from '../../hooks/useFamily';
 import { useLive } from '../../hooks/useLive';
-import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { formatDayWithYear, formatRelativeDay } from '../../i18n/dates';
 import type { ScreenProps } from '../../navigation/types';
 import { AWAY_ICONS } from './awayIcons';
@@ -25,7 +24,6 @@ import { AWAY_ICONS } from './awayIcons';
 function SpellRow({ spell }: { spell: AwaySpell }) {
   const { t } = useTranslation();
   const today = useToday();
-  const offline = useOfflineReason();
   const [asking, setAsking] = useState(false);
   const child = useChildren().data?.find(({ id }) => id === spell.childId);
   const who = spell.childId
@@ -61,7 +59,6 @@ function SpellRow({ spell }: { spell: AwaySpell }) {
           text={t('chores.away.end.text')}
           confirmLabel={t('chores.away.end.confirm')}
           cancelLabel={t('chores.away.end.keep')}
-          disabledReason={offline}
           onClose={() => setAsking(false)}
         />
       )}

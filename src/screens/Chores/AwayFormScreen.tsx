@@ -11,8 +11,8 @@ import { MAX_EXCUSED_DAYS } from '../../../domain/chores/limits';
 import { addDays } from '../../../domain/days';
 import { AWAY_REASONS } from '../../../domain/records/chores';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { ErrorBanner } from '../../components/ErrorBanner';
+import { CallButton } from '../../components/CallButton';
+import { childOptions } from '../../components/ChildPicker';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { DateField } from '../../components/form/DateField';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
@@ -22,7 +22,6 @@ import { useCall, useOperationId } from '../../hooks/useCall';
 import { useToday } from '../../hooks/useClock';
 import { useChildren } from '../../hooks/useFamily';
 import { useFinish } from '../../hooks/useFinish';
-import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { ScreenProps } from '../../navigation/types';
 import { AWAY_ICONS } from './awayIcons';
@@ -70,15 +69,12 @@ export default function AwayFormScreen({ route }: ScreenProps<'AwayForm'>) {
       finish(t(lastDay < today ? 'chores.away.excused' : 'chores.away.saved')),
   );
   const footer = (
-    <>
-      <ErrorBanner text={error} />
-      <Button
-        label={t('chores.away.save')}
-        busy={busy}
-        disabledReason={useOfflineReason()}
-        onPress={save}
-      />
-    </>
+    <CallButton
+      label={t('chores.away.save')}
+      busy={busy}
+      error={error}
+      onPress={save}
+    />
   );
   const day = (name: 'firstDay' | 'lastDay' | 'repeatUntil', min: string) => (
     <DateField
@@ -96,7 +92,7 @@ export default function AwayFormScreen({ route }: ScreenProps<'AwayForm'>) {
         label={t('chores.away.who')}
         options={[
           { value: null, label: t('chores.away.everyone') },
-          ...children.map(one => ({ value: one.id, label: one.displayName })),
+          ...childOptions(children),
         ]}
       />
       <ChoiceField

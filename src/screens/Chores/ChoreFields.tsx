@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { REMINDER_MINUTES } from '../../../domain/chores/limits';
 import { SHARINGS } from '../../../domain/records/chores';
 import { Card } from '../../components/Card';
+import { childOptions } from '../../components/ChildPicker';
 import { AmountField } from '../../components/form/AmountField';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { DateField } from '../../components/form/DateField';
@@ -125,10 +126,7 @@ function Who({ control }: Props) {
         control={control}
         name="childIds"
         label={t('common.who')}
-        options={children.map(({ id, displayName }) => ({
-          value: id,
-          label: displayName,
-        }))}
+        options={childOptions(children)}
       />
       <ChoiceField
         control={control}

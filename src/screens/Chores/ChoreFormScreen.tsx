@@ -4,19 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { activeChores } from '../../../domain/queries/chores';
 import type { Chore } from '../../../domain/records/chores';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
+import { CallButton } from '../../components/CallButton';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorBanner } from '../../components/ErrorBanner';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { useCall, useOperationId } from '../../hooks/useCall';
 import { useToday } from '../../hooks/useClock';
 import { useChildren } from '../../hooks/useFamily';
 import { useFinish } from '../../hooks/useFinish';
 import { useLive } from '../../hooks/useLive';
-import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { ScreenProps } from '../../navigation/types';
 import { ChoreFields } from './ChoreFields';
@@ -53,23 +50,15 @@ function ChoreForm({ initial, chore }: { initial: TypedChore; chore?: Chore }) {
       ? edit.run({ ...values, choreId: chore.id })
       : create.run({ ...values, operationId });
   const footer = (
-    <>
-      <ErrorBanner text={error} />
-      {/* The field at fault may have scrolled out of view. */}
-      {!error && Object.keys(formState.errors).length > 0 && (
-        <Text variant="caption" tone="red" align="center">
-          {t('chores.form.fixFirst')}
-        </Text>
+    <CallButton
+      label={t('chores.form.save')}
+      busy={create.busy || edit.busy}
+      error={error}
+      fieldErrors={formState.errors}
+      onPress={submit<unknown>(send, (_, { title }) =>
+        finish(t('chores.form.saved', { title })),
       )}
-      <Button
-        label={t('chores.form.save')}
-        busy={create.busy || edit.busy}
-        disabledReason={useOfflineReason()}
-        onPress={submit<unknown>(send, (_, { title }) =>
-          finish(t('chores.form.saved', { title })),
-        )}
-      />
-    </>
+    />
   );
   return (
     <Screen
@@ -95,7 +84,9 @@ function NewChore({ childId }: { childId?: string }) {
   if (!children.data?.length) {
     return (
       <Screen title={t('chores.form.new')}>
-        <Loaded live={children}>{() => <NoChildren />}</Loaded>
+        <Loaded live={children}>
+          {() => <NoChildren hint={t('chores.noChild')} />}
+        </Loaded>
       </Screen>
     );
   }

@@ -72,7 +72,9 @@ export default function ChoresScreen({
   if (!child) {
     return (
       <Screen title={t('chores.title')}>
-        <Loaded live={children}>{() => <NoChildren />}</Loaded>
+        <Loaded live={children}>
+          {() => <NoChildren hint={t('chores.noChild')} />}
+        </Loaded>
       </Screen>
     );
   }

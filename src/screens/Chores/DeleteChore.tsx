@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import type { Chore } from '../../../domain/records/chores';
 import { ConfirmCall } from '../../components/ConfirmCall';
 import { IconButton } from '../../components/IconButton';
-import { useOfflineReason } from '../../hooks/useOfflineReason';
 
 interface Props {
   chore: Chore;
@@ -12,7 +11,6 @@ interface Props {
 
 export function DeleteChore({ chore: { id, title }, onDeleted }: Props) {
   const { t } = useTranslation();
-  const offline = useOfflineReason();
   const [asking, setAsking] = useState(false);
   return (
     <>
@@ -30,7 +28,6 @@ export function DeleteChore({ chore: { id, title }, onDeleted }: Props) {
           title={t('chores.delete.title', { title })}
           text={t('chores.delete.text')}
           confirmLabel={t('chores.delete.confirm')}
-          disabledReason={offline}
           onClose={() => setAsking(false)}
           onDone={onDeleted}
         />

@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 
-export function NoChildren({ hint }: { hint?: string }) {
+export function NoChildren({ hint }: { hint: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <EmptyState
       icon="account-child"
-      title={t('chores.noChildren.title')}
-      hint={hint ?? t('chores.noChildren.hint')}
+      title={t('common.noChildren.title')}
+      hint={hint}
       action={{
-        label: t('chores.noChildren.add'),
+        label: t('common.noChildren.add'),
         onPress: () => navigation.navigate('ChildForm', {}),
       }}
     />

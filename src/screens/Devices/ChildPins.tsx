@@ -10,6 +10,7 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { useCall } from '../../hooks/useCall';
 import { useChildren } from '../../hooks/useFamily';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useToast } from '../../hooks/useToast';
 import { useWhileMounted } from '../../hooks/useWhileMounted';
@@ -38,6 +39,7 @@ function ResetPinSheet({ child, onClose }: { child: Child; onClose(): void }) {
       confirmLabel={t('devices.pins.confirm')}
       busy={reset.busy}
       error={form.error}
+      disabledReason={useOfflineReason()}
       onConfirm={submit}
       onClose={onClose}
     >

@@ -2,6 +2,7 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { deviceChildrenField } from '../../../domain/calls/devices';
+import { childOptions } from '../../components/ChildPicker';
 import { MultiChoiceField } from '../../components/form/MultiChoiceField';
 import { useChildren } from '../../hooks/useFamily';
 
@@ -20,10 +21,7 @@ export function DeviceChildrenField({ control }: Props) {
       name="childIds"
       label={t('devices.who.label')}
       hint={t('devices.who.hint')}
-      options={children.map(({ id, displayName }) => ({
-        value: id,
-        label: displayName,
-      }))}
+      options={childOptions(children)}
     />
   );
 }

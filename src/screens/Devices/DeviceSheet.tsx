@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Device } from '../../../domain/records/devices';
 import { Button } from '../../components/Button';
+import { CallButton } from '../../components/CallButton';
 import { ConfirmCall } from '../../components/ConfirmCall';
-import { ErrorBanner } from '../../components/ErrorBanner';
 import { Sheet } from '../../components/Sheet';
 import { useCall } from '../../hooks/useCall';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -34,7 +34,8 @@ function PairedDeviceSheet({
   });
   const footer = (
     <>
-      <Button
+      <CallButton
+        error={form.error}
         label={t('devices.who.save')}
         busy={save.busy}
         onPress={form.submit(
@@ -53,7 +54,6 @@ function PairedDeviceSheet({
   return (
     <Sheet visible title={device.name} footer={footer} onClose={onClose}>
       <DeviceChildrenField control={form.control} />
-      <ErrorBanner text={form.error} />
     </Sheet>
   );
 }

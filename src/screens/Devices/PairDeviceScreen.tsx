@@ -1,15 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { useChildren } from '../../hooks/useFamily';
 import type { ScreenProps } from '../../navigation/types';
+import { NoChildren } from '../Chores/NoChildren';
 import { PairingChoices } from './PairingChoices';
 
-export default function PairDeviceScreen({
-  route,
-  navigation,
-}: ScreenProps<'PairDevice'>) {
+export default function PairDeviceScreen({ route }: ScreenProps<'PairDevice'>) {
   const { t } = useTranslation();
   const childId = route.params?.childId;
   return (
@@ -21,15 +18,7 @@ export default function PairDeviceScreen({
               childIds={childId ? [childId] : children.map(({ id }) => id)}
             />
           ) : (
-            <EmptyState
-              icon="account-plus"
-              title={t('devices.pair.noChild')}
-              hint={t('devices.pair.noChildHint')}
-              action={{
-                label: t('family.child.add.title'),
-                onPress: () => navigation.navigate('ChildForm', {}),
-              }}
-            />
+            <NoChildren hint={t('devices.pair.noChild')} />
           )
         }
       </Loaded>

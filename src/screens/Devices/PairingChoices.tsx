@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CallResult } from '../../../domain/calls';
 import { Button } from '../../components/Button';
+import { CallButton } from '../../components/CallButton';
 import { Card } from '../../components/Card';
 import { ConfirmCall } from '../../components/ConfirmCall';
-import { ErrorBanner } from '../../components/ErrorBanner';
 import { RowContent } from '../../components/RowContent';
 import { useCall } from '../../hooks/useCall';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -64,8 +64,8 @@ export function PairingChoices({ childIds }: { childIds: string[] }) {
           title={t('devices.pair.other')}
           description={t('devices.pair.otherHint')}
         />
-        <ErrorBanner text={form.error} />
-        <Button
+        <CallButton
+          error={form.error}
           label={t('devices.pair.show')}
           busy={createCode.busy}
           onPress={form.submit(createCode.run, code => setIssued(code))}

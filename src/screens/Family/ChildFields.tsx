@@ -2,12 +2,11 @@ import type { PropsWithChildren } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MAX_AGE, MIN_AGE } from '../../../domain/children';
-import { Button, type ButtonProps } from '../../components/Button';
-import { ErrorBanner } from '../../components/ErrorBanner';
+import { type ButtonProps } from '../../components/Button';
+import { CallButton } from '../../components/CallButton';
 import { AmountField } from '../../components/form/AmountField';
 import { DateField } from '../../components/form/DateField';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
-import { FieldError } from '../../components/form/FieldError';
 import { PinField } from '../../components/form/PinField';
 import { TextField } from '../../components/form/TextField';
 import { Screen } from '../../components/Screen';
@@ -21,19 +20,19 @@ interface Props extends PropsWithChildren {
   save: Pick<ButtonProps, 'busy' | 'onPress'>;
 }
 
-/** What adding and editing a child have in common. The form is long, so its foot says when a field is at fault. */
+/** What adding and editing a child have in common. */
 export function ChildFields({ job, error, save, children }: Props) {
   const { t } = useTranslation();
   const { control, formState } = useFormContext<TypedChild>();
   // A phone's picker opens on the latest date that it allows.
   const youngestYear = Number(useToday().slice(0, 4)) - MIN_AGE;
-  const atFault = Object.keys(formState.errors).some(name => name !== 'root');
   const footer = (
-    <>
-      <ErrorBanner text={error} />
-      <FieldError text={atFault ? t('family.child.atFault') : undefined} />
-      <Button label={t(`family.child.${job}.submit`)} {...save} />
-    </>
+    <CallButton
+      {...save}
+      label={t(`family.child.${job}.submit`)}
+      error={error}
+      fieldErrors={formState.errors}
+    />
   );
   return (
     <Screen title={t(`family.child.${job}.title`)} footer={footer}>

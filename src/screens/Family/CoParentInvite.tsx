@@ -7,6 +7,7 @@ import {
   type Invite,
 } from '../../../domain/records/family';
 import { Button } from '../../components/Button';
+import { CallButton } from '../../components/CallButton';
 import { Card } from '../../components/Card';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { PhoneField } from '../../components/form/PhoneField';
@@ -39,8 +40,8 @@ function InviteForm() {
         hint={t('family.invite.hint', { days: INVITE_DAYS })}
         onSubmitEditing={submit}
       />
-      <ErrorBanner text={form.error} />
-      <Button
+      <CallButton
+        error={form.error}
         icon="send"
         label={t('family.invite.submit')}
         busy={invite.busy}
@@ -79,7 +80,7 @@ function OpenInvite({ invite }: { invite: Invite }) {
             shareText(t('family.invite.message', facts)).catch(reportCrash)
           }
         />
-        <Button
+        <CallButton
           grow
           compact
           variant="secondary"

@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { ErrorBanner } from '../../components/ErrorBanner';
+import { CallButton } from '../../components/CallButton';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
-import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { Explainer } from './Explainer';
 import { activityFile, recordsFile } from './exportFiles';
 import { useExport } from './useExport';
@@ -24,8 +22,8 @@ function ExportCard({ file }: { file: keyof typeof FILES }) {
       title={t(`household.export.${file}.title`)}
       text={t(`household.export.${file}.text`)}
     >
-      <ErrorBanner text={error} />
-      <Button
+      <CallButton
+        error={error}
         variant="secondary"
         icon="download"
         label={
@@ -34,7 +32,6 @@ function ExportCard({ file }: { file: keyof typeof FILES }) {
             : t(`household.export.${file}.action`)
         }
         busy={busy}
-        disabledReason={useOfflineReason()}
         onPress={start}
       />
     </Explainer>

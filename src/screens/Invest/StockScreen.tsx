@@ -9,7 +9,7 @@ import { MoneyButton } from '../../components/MoneyButton';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useAnswer } from '../../hooks/useAnswer';
-import { useChild } from '../../hooks/useFamily';
+import { useChildName } from '../../hooks/useFamily';
 import { useLive } from '../../hooks/useLive';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
@@ -26,7 +26,7 @@ export default function StockScreen({ route }: ScreenProps<'Stock'>) {
   const { t } = useTranslation();
   const { childId, symbol, name } = route.params;
   const { role } = useSession();
-  const owner = useChild(childId).data?.displayName ?? '';
+  const owner = useChildName(childId);
   const quotes = useAnswer(
     'quoteStocks',
     { symbols: [symbol] },

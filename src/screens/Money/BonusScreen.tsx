@@ -14,6 +14,7 @@ import { AmountField } from '../../components/form/AmountField';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { TextField } from '../../components/form/TextField';
+import { MoneyButton } from '../../components/MoneyButton';
 import { Screen } from '../../components/Screen';
 import { useAreas, useFunds } from '../../hooks/useBalances';
 import { useMoneyCall } from '../../hooks/useCall';
@@ -23,7 +24,6 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { ScreenProps } from '../../navigation/types';
 import { expectAreas } from './expectAreas';
 import { ForChild, type ChildFormProps } from './ForChild';
-import { MoneyFooter } from './MoneyFooter';
 import { RecentBonuses } from './RecentBonuses';
 import { ShortFunds } from './ShortFunds';
 import { typedCents } from './typedCents';
@@ -64,8 +64,9 @@ function BonusForm({ child, picker }: ChildFormProps) {
       },
     );
   const footer = (
-    <MoneyFooter
-      call={call}
+    <MoneyButton
+      busy={call.busy}
+      checking={call.checking}
       error={error}
       label={
         amountCents

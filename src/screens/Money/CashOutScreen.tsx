@@ -8,6 +8,7 @@ import type { Area } from '../../../domain/records/ledger';
 import { AmountField } from '../../components/form/AmountField';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { TextField } from '../../components/form/TextField';
+import { MoneyButton } from '../../components/MoneyButton';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useAreas } from '../../hooks/useBalances';
@@ -20,7 +21,6 @@ import { Balances } from '../Home/Balances';
 import { coveredBy } from './coveredBy';
 import { expectAreas } from './expectAreas';
 import { ForChild, type ChildFormProps } from './ForChild';
-import { MoneyFooter } from './MoneyFooter';
 import { typedCents } from './typedCents';
 
 /** An area that is left blank gives nothing. */
@@ -75,8 +75,9 @@ function CashOutForm({ title, child, picker }: ChildFormProps) {
       },
     );
   const footer = (
-    <MoneyFooter
-      call={call}
+    <MoneyButton
+      busy={call.busy}
+      checking={call.checking}
       error={form.error}
       label={t(`money.cashOut.record${amountCents ? '' : 'Blank'}`, words)}
       disabledReason={

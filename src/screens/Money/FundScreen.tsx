@@ -12,6 +12,7 @@ import { newId } from '../../../domain/ids';
 import { plainAmount } from '../../../domain/money';
 import { AmountField } from '../../components/form/AmountField';
 import { Icon } from '../../components/Icon';
+import { MoneyButton } from '../../components/MoneyButton';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -19,7 +20,6 @@ import { useCall } from '../../hooks/useCall';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { ScreenProps } from '../../navigation/types';
 import { FundsHero } from './FundsHero';
-import { MoneyFooter } from './MoneyFooter';
 import { PendingTopUps } from './PendingTopUps';
 import { TopUpEffects } from './TopUpEffects';
 import { TopUpProgress } from './TopUpProgress';
@@ -61,8 +61,8 @@ export default function FundScreen({ route, navigation }: ScreenProps<'Fund'>) {
   }
 
   const footer = (
-    <MoneyFooter
-      call={call}
+    <MoneyButton
+      busy={call.busy}
       error={form.error}
       label={t(`money.fund.pay${amountCents ? '' : 'Blank'}`, { amountCents })}
       onPress={form.submit(send, ({ topUpId, checkoutUrl }) => {

@@ -9,6 +9,7 @@ import type { Cents } from '../../../domain/money';
 import { moveNeedsApproval, type Move } from '../../../domain/moves';
 import { Banner } from '../../components/Banner';
 import { AmountField } from '../../components/form/AmountField';
+import { MoneyButton } from '../../components/MoneyButton';
 import { Screen } from '../../components/Screen';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAreas } from '../../hooks/useBalances';
@@ -21,7 +22,6 @@ import { Balances } from '../Home/Balances';
 import { coveredBy } from './coveredBy';
 import { expectAreas } from './expectAreas';
 import { ForChild, type ChildFormProps } from './ForChild';
-import { MoneyFooter } from './MoneyFooter';
 import { MovePicker } from './MovePicker';
 import { typedCents } from './typedCents';
 
@@ -73,8 +73,9 @@ function MoveForm({ title, child, picker }: ChildFormProps) {
     onPress: () => navigation.navigate('MyRequests'),
   };
   const footer = (
-    <MoneyFooter
-      call={call}
+    <MoneyButton
+      busy={call.busy}
+      checking={call.checking}
       error={form.error}
       label={t(`money.move.${job}${typed ? '' : 'Blank'}`, {
         amountCents: typed,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { planTakeBack, TAKE_BACK_DAYS } from '../../../domain/bonuses';
 import { Bonuses, type Bonus } from '../../../domain/records/money';
 import { Loaded } from '../../components/Loaded';
+import { MoneyButton } from '../../components/MoneyButton';
 import { Text } from '../../components/Text';
 import { useAreas } from '../../hooks/useBalances';
 import { useMoneyCall } from '../../hooks/useCall';
@@ -10,7 +11,6 @@ import { useNow } from '../../hooks/useClock';
 import { useRecord } from '../../hooks/useLive';
 import { useToast } from '../../hooks/useToast';
 import { useWhileMounted } from '../../hooks/useWhileMounted';
-import { MoneyFooter } from './MoneyFooter';
 
 function Offer({ bonus, onDone }: { bonus: Bonus; onDone(): void }) {
   const { t } = useTranslation();
@@ -51,10 +51,11 @@ function Offer({ bonus, onDone }: { bonus: Bonus; onDone(): void }) {
           amountCents,
         })}
       </Text>
-      <MoneyFooter
+      <MoneyButton
         variant="secondary"
         tone="red"
-        call={call}
+        busy={call.busy}
+        checking={call.checking}
         error={call.error}
         label={t('money.takeBack.confirm', { amountCents })}
         onPress={takeBack}

@@ -6,11 +6,11 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
+import { MoneyButton } from '../../components/MoneyButton';
 import { Screen } from '../../components/Screen';
 import { useFunds } from '../../hooks/useBalances';
 import { useCall } from '../../hooks/useCall';
 import { useRecord } from '../../hooks/useLive';
-import { MoneyFooter } from './MoneyFooter';
 import { useOpenCheckout } from './useOpenCheckout';
 
 const LOOKS = {
@@ -33,9 +33,9 @@ function WhilePending({ topUp: { id, checkoutUrl } }: { topUp: TopUp }) {
           onPress={() => openCheckout(checkoutUrl)}
         />
       )}
-      <MoneyFooter
+      <MoneyButton
         variant="quiet"
-        call={cancel}
+        busy={cancel.busy}
         error={cancel.error}
         label={t('money.topUp.cancel')}
         onPress={() => cancel.run({ topUpId: id })}

@@ -5,6 +5,7 @@ import { typedAmount } from '../../../domain/fields';
 import { plainAmount } from '../../../domain/money';
 import { moneyEvents } from '../../../domain/queries/activity';
 import { AmountField } from '../../components/form/AmountField';
+import { MoneyButton } from '../../components/MoneyButton';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Stack } from '../../components/Stack';
@@ -15,7 +16,6 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useToast } from '../../hooks/useToast';
 import { EventCard } from '../Activity/EventCard';
 import { FundsHero } from './FundsHero';
-import { MoneyFooter } from './MoneyFooter';
 import { typedCents } from './typedCents';
 import { WithdrawalPlan } from './WithdrawalPlan';
 
@@ -39,8 +39,9 @@ export default function WithdrawScreen() {
     });
 
   const footer = (
-    <MoneyFooter
-      call={call}
+    <MoneyButton
+      busy={call.busy}
+      checking={call.checking}
       error={form.error}
       label={t(`money.withdraw.send${amountCents ? '' : 'Blank'}`, {
         amountCents,

@@ -12,7 +12,7 @@ import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
-import { useChild } from '../../hooks/useFamily';
+import { useChildName } from '../../hooks/useFamily';
 import { areaLooks } from '../../theme/areas';
 
 interface Props {
@@ -24,7 +24,7 @@ interface Props {
 export function ChildPayCard({ line, onOpenSlip }: Props) {
   const { t } = useTranslation();
   const { childId, waiting } = line;
-  const name = useChild(childId).data?.displayName ?? '';
+  const name = useChildName(childId);
   const row = (label: string, cents: number) => (
     <DetailRow label={label} value={<Amount cents={cents} />} />
   );

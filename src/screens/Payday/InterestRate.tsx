@@ -6,7 +6,7 @@ import { ErrorBanner } from '../../components/ErrorBanner';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useCall } from '../../hooks/useCall';
-import { useOnline } from '../../hooks/useOnline';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { expectChange } from '../../store/expectChange';
 
 const BASIS_POINTS = [0, 50, 100, 200, MAX_INTEREST_BASIS_POINTS];
@@ -14,7 +14,7 @@ const BASIS_POINTS = [0, 50, 100, 200, MAX_INTEREST_BASIS_POINTS];
 export function InterestRate({ child }: { child: Child }) {
   const { t } = useTranslation();
   const setInterest = useCall('setInterest');
-  const online = useOnline();
+  const offline = useOfflineReason();
   const title = t('payday.interest.rate');
   const choose = (basisPoints: number) =>
     setInterest.run(
@@ -39,12 +39,12 @@ export function InterestRate({ child }: { child: Child }) {
           label: value
             ? t('payday.interest.percent', { percent: value / 100 })
             : t('payday.interest.off'),
-          disabled: !online,
+          disabled: Boolean(offline),
         }))}
       />
-      {!online && (
+      {offline && (
         <Text variant="caption" muted>
-          {t('payday.offline')}
+          {offline}
         </Text>
       )}
       <ErrorBanner text={setInterest.error} />

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Payday } from '../../../domain/records/payday';
 import type { ButtonProps } from '../../components/Button';
-import { ErrorBanner } from '../../components/ErrorBanner';
 import { MoneyButton } from '../../components/MoneyButton';
 import { useMoneyCall } from '../../hooks/useCall';
 
@@ -14,14 +13,12 @@ export function RebuildButton({ payday, ...button }: Props) {
   const { run, renew, busy, checking, error } = useMoneyCall('rebuildPayday');
   const summary = t('payday.rebuild.summary', { friday: payday.weekEnding });
   return (
-    <>
-      <ErrorBanner text={error} />
-      <MoneyButton
-        {...button}
-        busy={busy}
-        checking={checking}
-        onPress={() => run({ paydayId: payday.id }, { summary }).then(renew)}
-      />
-    </>
+    <MoneyButton
+      {...button}
+      error={error}
+      busy={busy}
+      checking={checking}
+      onPress={() => run({ paydayId: payday.id }, { summary }).then(renew)}
+    />
   );
 }

@@ -9,7 +9,7 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { TextField } from '../../components/form/TextField';
 import { ListRow } from '../../components/ListRow';
 import { useCall } from '../../hooks/useCall';
-import { useOnline } from '../../hooks/useOnline';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 
 const holdForm = z.object({ reason: declineReasonField });
@@ -20,7 +20,7 @@ type Way = 'hold' | 'cancel';
 export function StopPayday({ payday }: { payday: Payday }) {
   const { t } = useTranslation();
   const [asking, setAsking] = useState<Way>();
-  const online = useOnline();
+  const offline = useOfflineReason();
   const decline = useCall('declinePayday');
   const cancel = useCall('cancelPayday');
   const form = useSchemaForm(holdForm, { reason: '' });
@@ -37,7 +37,7 @@ export function StopPayday({ payday }: { payday: Payday }) {
     text: t(`payday.${way}.text`),
     confirmLabel: t(`payday.${way}.confirm`, { totalCents: payday.totalCents }),
     cancelLabel: t('payday.keep'),
-    disabledReason: online ? undefined : t('payday.offline'),
+    disabledReason: offline,
     onClose: close,
   });
 

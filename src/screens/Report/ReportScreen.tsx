@@ -9,7 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useChild } from '../../hooks/useFamily';
+import { useChildName } from '../../hooks/useFamily';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
 import { ChoresByWeek } from './ChoresByWeek';
@@ -24,7 +24,7 @@ export default function ReportScreen({ route }: ScreenProps<'Report'>) {
   const { t } = useTranslation();
   const { childId } = route.params;
   const { role } = useSession();
-  const name = useChild(childId).data?.displayName ?? '';
+  const name = useChildName(childId);
   return (
     <Screen title={t(`report.title.${role}`, { name })}>
       <Loaded live={useReport(childId)}>

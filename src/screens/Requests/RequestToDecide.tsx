@@ -11,7 +11,7 @@ import { RowContent } from '../../components/RowContent';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useAreas } from '../../hooks/useBalances';
-import { useChild } from '../../hooks/useFamily';
+import { useChildName } from '../../hooks/useFamily';
 import { useFormatInstant } from '../../hooks/useFormatInstant';
 import { useOnline } from '../../hooks/useOnline';
 import { describeCause } from '../../i18n/describeCause';
@@ -47,7 +47,7 @@ function useConsequence({ childId, fromArea, toArea, amountCents }: Request) {
 export function RequestToDecide({ request, onDecide }: Props) {
   const { t } = useTranslation();
   const { childId, kind, amountCents, status, payload } = request;
-  const name = useChild(childId).data?.displayName ?? '';
+  const name = useChildName(childId);
   const when = useFormatInstant()(request.createdAt);
   const online = useOnline();
   const consequence = useConsequence(request);

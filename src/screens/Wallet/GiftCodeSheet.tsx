@@ -4,14 +4,13 @@ import { localDay } from '../../../domain/days';
 import type { GiftCard } from '../../../domain/records/giftCards';
 import { Answered } from '../../components/Answered';
 import { Button } from '../../components/Button';
+import { CallButton } from '../../components/CallButton';
 import { Card } from '../../components/Card';
-import { ErrorBanner } from '../../components/ErrorBanner';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useAnswer } from '../../hooks/useAnswer';
 import { useCall } from '../../hooks/useCall';
 import { useFamily } from '../../hooks/useFamily';
-import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useWhileMounted } from '../../hooks/useWhileMounted';
 import { formatDayWithYear } from '../../i18n/dates';
@@ -61,11 +60,11 @@ export function GiftCodeSheet({ giftCard, onClose }: Props) {
     }
   }
   const footer = (
-    <Button
+    <CallButton
       variant="secondary"
+      error={mark.error}
       label={t(used ? 'spend.wallet.markUnused' : 'spend.wallet.markUsed')}
       busy={mark.busy}
-      disabledReason={useOfflineReason()}
       onPress={toggleUsed}
     />
   );
@@ -80,7 +79,6 @@ export function GiftCodeSheet({ giftCard, onClose }: Props) {
       <Answered answer={revealed} rows={2}>
         {({ code }) => <Code code={code} />}
       </Answered>
-      <ErrorBanner text={mark.error} />
     </Sheet>
   );
 }

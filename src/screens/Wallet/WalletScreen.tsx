@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { useChild } from '../../hooks/useFamily';
+import { useChildName } from '../../hooks/useFamily';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
 import { CardSummary } from '../Card/CardSummary';
@@ -14,7 +14,7 @@ export default function WalletScreen({ route }: ScreenProps<'Wallet'>) {
   const { t } = useTranslation();
   const { childId } = route.params;
   const { role } = useSession();
-  const name = useChild(childId).data?.displayName ?? '';
+  const name = useChildName(childId);
   return (
     <Screen
       title={t(`spend.wallet.title.${role}`, { name })}
