@@ -204,7 +204,7 @@ test('siblings share a tablet that is paired by code, and a parent unlocks it an
   await tap(parent, 'Remove device');
   await enterPin(tablet, '9753');
   await expect(
-    tablet.getByText("This device isn't paired any more."),
+    tablet.getByText("This device isn't paired anymore."),
   ).toBeVisible();
   await expect(tablet.getByRole('button', { name: "I'm a kid" })).toBeVisible();
 });

@@ -18,13 +18,17 @@ export function ChoreState({ instance, align }: Props) {
   const { t } = useTranslation();
   const payday = paydayOf(instance, useFamily().nextBuild);
   const { status, dueTime, note, reason, unsent, refusal } = instance;
+  const isPaid = instance.valueCents > 0;
   const line = { variant: 'caption', align } as const;
   return (
     <>
       <Text {...line} tone={STATUS_LOOKS[status].tone}>
         {status === 'open' && dueTime
           ? t('chores.dueBy', { dueTime })
-          : t(`chores.state.${status}`, { payday })}
+          : t(`chores.state.${status}`, {
+              payday,
+              context: isPaid ? undefined : 'unpaid',
+            })}
       </Text>
       {note ? (
         <Text {...line}>{t('chores.quote', { words: note })}</Text>

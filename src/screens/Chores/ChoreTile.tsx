@@ -73,7 +73,7 @@ export const ChoreTile = memo(({ instance, onNote }: TodayChoreProps) => {
           <>
             <IconButton
               icon="message-text-outline"
-              label={t('chores.note.add')}
+              label={t(instance.note ? 'chores.note.edit' : 'chores.note.add')}
               onPress={() => onNote(instance)}
             />
             <IconButton

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useChildName } from '../../hooks/useFamily';
@@ -10,7 +11,10 @@ import { OpenRequests } from '../Requests/OpenRequests';
 import { OwnedGiftCards } from './OwnedGiftCards';
 import { OwnedStock } from './OwnedStock';
 
-export default function WalletScreen({ route }: ScreenProps<'Wallet'>) {
+export default function WalletScreen({
+  route,
+  navigation,
+}: ScreenProps<'Wallet'>) {
   const { t } = useTranslation();
   const { childId } = route.params;
   const { role } = useSession();
@@ -18,7 +22,16 @@ export default function WalletScreen({ route }: ScreenProps<'Wallet'>) {
   return (
     <Screen
       title={t(`spend.wallet.title.${role}`, { name })}
-      actions={role === 'child' && <MyRequestsButton />}
+      actions={
+        <>
+          <IconButton
+            icon="history"
+            label={t('activity.history.title')}
+            onPress={() => navigation.navigate('MoneyHistory', { childId })}
+          />
+          {role === 'child' && <MyRequestsButton />}
+        </>
+      }
     >
       <OpenRequests
         childId={childId}
