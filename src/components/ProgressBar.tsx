@@ -41,7 +41,8 @@ const useStyles = makeStyles(({ colors }) => ({
     alignSelf: 'stretch',
     overflow: 'hidden',
     borderRadius: radius.round,
-    backgroundColor: colors.track,
+    // Translucent, so that it shows on a tinted card too.
+    backgroundColor: colors.surfaceDisabled,
   },
   fill: { flex: 1, transformOrigin: 'left' },
 }));

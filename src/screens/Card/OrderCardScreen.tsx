@@ -27,8 +27,8 @@ const MAILING = [
   { name: 'holderName', icon: 'account', autoComplete: 'name' },
   { name: 'street', icon: 'home', autoComplete: 'address-line1' },
   { name: 'unit', icon: 'door', autoComplete: 'address-line2' },
-  { name: 'city', icon: 'city', autoComplete: 'postal-address-locality' },
-  { name: 'state', icon: 'map', autoComplete: 'postal-address-region' },
+  { name: 'city', icon: 'city', textContentType: 'addressCity' },
+  { name: 'state', icon: 'map', textContentType: 'addressState' },
   {
     name: 'zip',
     icon: 'mailbox',
@@ -64,7 +64,10 @@ export default function OrderCardScreen({
         label={t(`card.${job}.confirm`)}
         busy={order.busy}
         checking={order.checking}
-        onPress={submit(send, () => navigation.goBack())}
+        onPress={submit(
+          send,
+          () => navigation.isFocused() && navigation.goBack(),
+        )}
       />
     </>
   );

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
+import { useAnswer } from '../../hooks/useAnswer';
 import { useChild } from '../../hooks/useFamily';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
@@ -12,7 +13,6 @@ import { NoCard } from './NoCard';
 import { OnItsWay } from './OnItsWay';
 import { RecentPurchases } from './RecentPurchases';
 import { useCard } from './useCard';
-import { useCardsAvailable } from './useCardsAvailable';
 
 export default function SpendCardScreen({ route }: ScreenProps<'SpendCard'>) {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export default function SpendCardScreen({ route }: ScreenProps<'SpendCard'>) {
   const { role } = useSession();
   const name = useChild(childId).data?.displayName ?? '';
   const latest = useCard(childId);
-  const available = useCardsAvailable();
+  const available = useAnswer('cardAvailability', {}).data?.available ?? true;
   return (
     <Screen title={t('card.title')}>
       {!available && (

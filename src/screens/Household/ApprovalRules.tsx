@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { TEXT_FROM_CENTS } from '../../../domain/calls/requests';
 import { Families, type Family } from '../../../domain/records/family';
 import { Card } from '../../components/Card';
@@ -12,6 +13,7 @@ import { useFamily } from '../../hooks/useFamily';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { expectChange } from '../../store/expectChange';
 import { areaLooks } from '../../theme/areas';
+import { space } from '../../theme/scales';
 
 function useRule<Name extends 'requireSaveApproval' | 'stockArea'>(name: Name) {
   const family = useFamily();
@@ -50,18 +52,23 @@ export function ApprovalRules() {
           title={t('household.rules.stock')}
           description={offline ?? t('household.rules.stockHint')}
         >
-          <ChipGroup
-            label={t('household.rules.stock')}
-            options={Families.schema.shape.stockArea.options.map(area => ({
-              value: area,
-              label: t(`common.areas.${area}`),
-              disabled: Boolean(offline),
-            }))}
-            value={stockArea.value}
-            onChange={stockArea.set}
-          />
+          <View style={styles.choice}>
+            <ChipGroup
+              label={t('household.rules.stock')}
+              options={Families.schema.shape.stockArea.options.map(area => ({
+                value: area,
+                icon: areaLooks[area].icon,
+                label: t(`common.areas.${area}`),
+                disabled: Boolean(offline),
+              }))}
+              value={stockArea.value}
+              onChange={stockArea.set}
+            />
+          </View>
         </ListRow>
       </Card>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ choice: { marginTop: space.sm } });

@@ -19,7 +19,7 @@ export default function FamilyDetailsScreen({
   const { name, timezone } = useFamily();
   const { run, busy } = useCall('updateSettings');
   const { control, submit, error } = useSchemaForm(schema, { name, timezone });
-  const save = submit(run, () => navigation.goBack());
+  const save = submit(run, () => navigation.isFocused() && navigation.goBack());
   return (
     <Screen
       title={t('household.details.title')}
