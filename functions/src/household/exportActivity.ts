@@ -52,7 +52,7 @@ export const exportActivity: Handler<'exportActivity'> = {
     ]);
     const nameOf = (childId: string) =>
       children.find(({ id }) => id === childId)?.displayName ??
-      'A former child';
+      'A removed child';
     const events = sortBy([...money, ...chores], ['createdAt', 'id']);
     const rows = events.slice(0, BATCH).map(event => {
       const createdAt = event.createdAt ?? 0;
