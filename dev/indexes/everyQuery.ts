@@ -1,9 +1,11 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
+import { collectionsWith } from '../../domain/allCollections';
 import type { Query } from '../../domain/query';
 import { Instances } from '../../domain/records/chores';
 import { Transactions } from '../../domain/records/ledger';
 import { Outbox, Schedules } from '../../domain/records/system';
+import { compositeIndex } from './compositeIndex';
 
 const QUERIES = path.join(__dirname, '../../domain/queries');
 
@@ -15,7 +17,7 @@ const FEEDS = [null, ANY].map(childId => ({ childId, before: 1, limit: 1 }));
 /** Queries whose shape depends on their arguments, with arguments for every shape. */
 const ARGUMENTS: Record<string, unknown[][]> = {
   recordsAfter: [[Transactions, ANY]],
-  childRecordsAfter: [[Transactions, ANY, ANY]],
+  childRecordsAfter: collectionsWith('childId').map(one => [one, ANY, ANY]),
   historyAfter: [[Transactions], [Instances]],
   dueIn: [Schedules, Outbox].map(queue => [queue, ANY, ANY]),
   moneyEvents: FEEDS.flatMap(feed => [[feed], [feed, [ANY]]]),
@@ -34,3 +36,13 @@ export const everyQuery = () =>
           }))
         : [],
     );
+
+/** The fields whose own index no query uses. */
+export function unqueriedFields({ name, schema }: typeof Instances) {
+  const used = everyQuery()
+    .map(({ query }) => query)
+    .filter(query => query.collection.name === name && !compositeIndex(query))
+    .flatMap(({ where = [], orderBy = [] }) => [...where, ...orderBy])
+    .map(([field]) => field);
+  return Object.keys(schema.shape).filter(field => !used.includes(field));
+}

@@ -1,8 +1,9 @@
 import { sortBy, uniqBy } from 'es-toolkit';
 import { writeFileSync } from 'node:fs';
 import { collectionsWith } from '../../domain/allCollections';
+import { Instances } from '../../domain/records/chores';
 import { compositeIndex } from './compositeIndex';
-import { everyQuery } from './everyQuery';
+import { everyQuery, unqueriedFields } from './everyQuery';
 
 /** Rising times at the root, whose index would cap the write rate, and large values that no query uses. */
 const UNINDEXED = {
@@ -12,6 +13,11 @@ const UNINDEXED = {
   charts: ['cells'],
   operations: ['result'],
   transactions: ['legs'],
+  paydayLines: ['chores', 'waiting'],
+  formerInstances: ['versions'],
+  providerAnswers: ['json'],
+  // One transaction makes or removes a week of them, and index entries count toward its 10 MiB.
+  [Instances.name]: unqueriedFields(Instances),
 };
 
 const needed = everyQuery().flatMap(({ query }) => compositeIndex(query) ?? []);

@@ -2,17 +2,16 @@ import { standingOf } from '../card/standing';
 import type { Stored } from '../collections';
 import { sumCents } from '../money';
 import { openCards, openHoldsOf } from '../queries/card';
-import { waitingInstances } from '../queries/chores';
 import { pendingTopUps, pendingWithdrawals } from '../queries/funding';
 import { unusedGiftCardsOf } from '../queries/giftCards';
 import { holdingsOf } from '../queries/invest';
-import { recordsAfter } from '../queries/household';
-import { areasOf } from '../queries/ledger';
 import {
-  bonusesOfPayday,
-  choresOfPayday,
-  openPaydays,
-} from '../queries/payday';
+  recordsAfter,
+  unpaidChoresOf,
+  unpaidSlipsOf,
+} from '../queries/household';
+import { areasOf } from '../queries/ledger';
+import { bonusesOfPayday } from '../queries/payday';
 import { openRequestsOf } from '../queries/requests';
 import type { Query } from '../query';
 import { Funds } from '../records/ledger';
@@ -54,8 +53,8 @@ const check = <T extends Stored>(
 
 /** In the order in which a parent best clears them: each can add to the balances at the end. */
 export function childChecks(childId: string): Check[] {
-  const theirs = (row: { childId: string }, amount: number) =>
-    row.childId === childId ? amount : 0;
+  const chores = (kind: ObstacleKind, status: 'submitted' | 'approved') =>
+    check(kind, unpaidChoresOf(childId, status), chore => chore.valueCents);
   const requests = (kind: ObstacleKind, status: 'pending' | 'approved') =>
     check(
       kind,
@@ -65,18 +64,15 @@ export function childChecks(childId: string): Check[] {
     );
   return [
     requests('requests', 'pending'),
-    check('chores', waitingInstances(), chore =>
-      theirs(chore, chore.valueCents),
+    chores('chores', 'submitted'),
+    chores('chorePay', 'approved'),
+    check(
+      'bonuses',
+      bonusesOfPayday(null),
+      bonus => bonus.amountCents,
+      bonus => bonus.childId === childId,
     ),
-    check('chorePay', choresOfPayday(null), chore =>
-      theirs(chore, chore.valueCents),
-    ),
-    check('bonuses', bonusesOfPayday(null), bonus =>
-      theirs(bonus, bonus.amountCents),
-    ),
-    check('paydays', openPaydays(), ({ shares }) =>
-      sumCents(shares.map(share => theirs(share, share.totalCents))),
-    ),
+    check('paydays', unpaidSlipsOf(childId), slip => slip.totalCents),
     check(
       'holdings',
       holdingsOf(childId),

@@ -1,6 +1,8 @@
 import type { Collection, Stored } from '../collections';
 import { select } from '../query';
+import { Instances } from '../records/chores';
 import { Transactions } from '../records/ledger';
+import { PaydayLines } from '../records/payday';
 import { Outbox } from '../records/system';
 
 /** The most records that one step of an export, an erasure or an audit takes from a collection. */
@@ -56,3 +58,27 @@ export const pendingSince = (instant: number) =>
 
 export const outboxOf = (familyId: string) =>
   select(Outbox, { where: [['familyId', '==', familyId]], limit: BATCH });
+
+/** Those that are worth money, and that no payday has taken. */
+export const unpaidChoresOf = (
+  childId: string,
+  status: 'submitted' | 'approved',
+) =>
+  select(Instances, {
+    where: [
+      ['childId', '==', childId],
+      ['status', '==', status],
+      ['paydayId', '==', null],
+      ['valueCents', '>', 0],
+    ],
+    limit: BATCH,
+  });
+
+export const unpaidSlipsOf = (childId: string) =>
+  select(PaydayLines, {
+    where: [
+      ['childId', '==', childId],
+      ['paidAt', '==', null],
+    ],
+    limit: BATCH,
+  });

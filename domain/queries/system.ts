@@ -1,15 +1,39 @@
 import type { Collection } from '../collections';
 import { select } from '../query';
-import { SHARDS } from '../records/system';
+import { Jobs, SHARDS, type Job } from '../records/system';
 
-type Queue = Collection<{ id: string; shard: number; dueAt: number }>;
+export interface Queued {
+  id: string;
+  shard: number;
+  dueAt: number;
+}
 
-export const dueIn = (queue: Queue, now: number, limit: number) =>
+const MAX_RUNNING_JOBS = 10_000;
+
+export const dueIn = (
+  queue: Collection<Queued>,
+  now: number,
+  limit: number,
+  after?: Queued,
+) =>
   select(queue, {
     where: [
       ['shard', 'in', SHARDS],
       ['dueAt', '<=', now],
     ],
-    orderBy: [['dueAt', 'asc']],
+    orderBy: [
+      ['dueAt', 'asc'],
+      ['__name__', 'asc'],
+    ],
+    startAfter: after && [after.dueAt, after.id],
     limit,
+  });
+
+export const runningJobs = (queue: Job['queue'], now: number) =>
+  select(Jobs, {
+    where: [
+      ['queue', '==', queue],
+      ['purgeAt', '>', now],
+    ],
+    limit: MAX_RUNNING_JOBS,
   });

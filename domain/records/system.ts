@@ -46,6 +46,7 @@ export type OutboxEntry = RecordOf<typeof Outbox>;
 export const Jobs = rootCollection('jobs', 'server', {
   queue: z.enum(['schedules', 'outbox']),
   ids: z.array(z.string()),
+  /** When it counts as lost, and what it has left undone is handed out again. */
   purgeAt: instantField,
 });
 export type Job = RecordOf<typeof Jobs>;

@@ -1,4 +1,7 @@
-import { onDocumentCreated } from 'firebase-functions/firestore';
+import {
+  onDocumentCreated,
+  type DocumentOptions,
+} from 'firebase-functions/firestore';
 import {
   HttpsError,
   onCall,
@@ -19,7 +22,7 @@ import { dispatchCall } from './dispatch';
 import { webhooks } from './features';
 import { expireRecords } from './household/expiry';
 import { carryOutNew } from './outbox/carryOut';
-import { runJob, sweep } from './schedule/sweep';
+import { JOB_LEASE, runJob, sweep } from './schedule/sweep';
 
 /** Google's front end appends the address that it saw. Whatever stands before it is the caller's claim. */
 const addressOf = (request: Request) =>
@@ -78,9 +81,10 @@ export function createBackend(
   const trigger = <T extends Stored>(
     { name, schema }: Collection<T>,
     handle: (world: World, record: T) => Promise<void>,
+    limits: Pick<DocumentOptions, 'timeoutSeconds' | 'concurrency'>,
   ) =>
     onDocumentCreated(
-      { ...options, document: `${name}/{id}`, timeoutSeconds: 300 },
+      { ...options, ...limits, document: `${name}/{id}`, memory: '512MiB' },
       event => handle(world(), schema.parse(event.data?.data())),
     );
 
@@ -94,10 +98,15 @@ export function createBackend(
     [SHARED_FUNCTION]: callable(
       ({ rawRequest }) => rawRequest.path.split('/').pop() ?? '',
     ),
-    onOutboxEntry: trigger(Outbox, carryOutNew),
-    onJob: trigger(Jobs, runJob),
-    everyMinute: onSchedule({ ...options, schedule: '* * * * *' }, () =>
-      sweep(world()),
+    onOutboxEntry: trigger(Outbox, carryOutNew, { timeoutSeconds: 300 }),
+    // A job works on many families at once, and by default one instance would take 80 jobs.
+    onJob: trigger(Jobs, runJob, {
+      timeoutSeconds: JOB_LEASE / 1000,
+      concurrency: 4,
+    }),
+    everyMinute: onSchedule(
+      { ...options, schedule: '* * * * *', memory: '512MiB' },
+      () => sweep(world()),
     ),
     everyHour: onSchedule(
       { ...options, schedule: '30 * * * *', timeoutSeconds: 540 },

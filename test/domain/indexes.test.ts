@@ -1,5 +1,6 @@
 import { compositeIndex } from '../../dev/indexes/compositeIndex';
-import { everyQuery } from '../../dev/indexes/everyQuery';
+import { everyQuery, unqueriedFields } from '../../dev/indexes/everyQuery';
+import { Instances } from '../../domain/records/chores';
 import { Transactions } from '../../domain/records/ledger';
 import deployed from '../../firestore.indexes.json';
 
@@ -21,6 +22,13 @@ describe.each(everyQuery())('$name', ({ query }) => {
     expect([null, ...deployed.indexes]).toContainEqual(composite);
     expect(switchedOff).toEqual([]);
   });
+});
+
+test('a chore instance has no single-field index that goes unused', () => {
+  const switchedOff = deployed.fieldOverrides
+    .filter(({ collectionGroup }) => collectionGroup === Instances.name)
+    .map(({ fieldPath }) => fieldPath);
+  expect(switchedOff).toEqual(unqueriedFields(Instances));
 });
 
 describe('which queries need a composite index', () => {

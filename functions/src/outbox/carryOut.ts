@@ -34,7 +34,8 @@ async function attempt(world: World, entry: OutboxEntry) {
 async function carryOut(world: World, entry: OutboxEntry) {
   const again = await attempt(world, entry);
   await transact(world, NO_FAMILY, async work => {
-    if (again) {
+    // An entry that went meanwhile, as with its family, must not come back.
+    if (again && (await work.get(Outbox, entry.id))) {
       work.put(Outbox, { ...entry, ...again, atOnce: false });
     } else {
       work.remove(Outbox, entry.id);
@@ -42,9 +43,12 @@ async function carryOut(world: World, entry: OutboxEntry) {
   });
 }
 
+/** A new entry starts out leased to its trigger. Once that has run out, a sweep may have taken it. */
 export async function carryOutNew(world: World, entry: OutboxEntry) {
   if (entry.atOnce) {
-    await carryOut(world, entry);
+    await (entry.dueAt > world.now()
+      ? carryOut(world, entry)
+      : carryOutDue(world, entry.id));
   }
 }
 

@@ -1,3 +1,5 @@
+import { countBy, range } from 'es-toolkit';
+import { Transaction } from 'firebase-admin/firestore';
 import {
   activeCard,
   orderCard,
@@ -42,9 +44,13 @@ import {
   askToDonate,
   sellStock,
 } from '../../../dev/driver/spend';
-import { DAY, HOUR } from '../../../domain/days';
+import { MAX_DECISIONS } from '../../../domain/chores/limits';
+import { addDays, DAY, HOUR } from '../../../domain/days';
 import { BATCH, childRecordsAfter } from '../../../domain/queries/household';
-import { Instances } from '../../../domain/records/chores';
+import { MAX_OPEN_PAYDAYS } from '../../../domain/queries/payday';
+import { Charts, Instances } from '../../../domain/records/chores';
+import { Paydays } from '../../../domain/records/payday';
+import { transact } from '../../../functions/src/core/work';
 import { expireRecords } from '../../../functions/src/household/expiry';
 import { refusalOf } from '../../support/server';
 import { household } from './setUp';
@@ -124,6 +130,33 @@ describe('deleting a child', () => {
 
     await travelToMoment(driver, family, 'postAt', weekEnding);
     expect(await inTheWayOf(deleteChild(scene))).toBe('areas');
+  });
+
+  it("finds their earnings behind more of the family's than one list holds", async () => {
+    const scene = await household();
+    const { driver, family, child } = scene;
+    const chore = await tick(
+      driver,
+      child,
+      await assignChore(driver, family, [child.id]),
+    );
+    const payday = await buildPayday(driver, family);
+    await transact(driver.world, family.familyId, async work => {
+      for (const id of range(MAX_DECISIONS).map(String)) {
+        work.add(Instances, {
+          ...chore,
+          id,
+          childId: 'ben',
+          dueDate: '2027-01-01',
+        });
+      }
+      for (const week of range(1, MAX_OPEN_PAYDAYS + 1)) {
+        const id = addDays(payday.id, 7 * week);
+        work.add(Paydays, { ...payday, id, weekEnding: id, shares: [] });
+      }
+    });
+
+    expect(await inTheWayOf(deleteChild(scene))).toBe('chores,paydays');
   });
 
   it('waits for requests, orders, stock, gift codes, the card and its holds', async () => {
@@ -213,6 +246,36 @@ describe('deleting a child', () => {
     expect((await buildPayday(driver, family)).shares).toMatchObject([
       { childId: sibling.id },
     ]);
+  });
+
+  it('erases the shop from what the family paid, and charts few at a time', async () => {
+    const scene = await household();
+    const { driver, family, child, list } = scene;
+    const cardId = await activeCard(driver, family, child.id);
+    const { purchase } = await swipe(driver, cardId, 300);
+    await driver.controls.cards.tell(purchase, {
+      kind: 'capture',
+      id: 'forced',
+    });
+    await driver.call(family.owner, 'closeCard', { cardId });
+    await transact(driver.world, family.familyId, async work => {
+      for (const id of range(12).map(String)) {
+        work.add(Charts, { id, childId: child.id, weekEnding: '2027-01-01' });
+      }
+    });
+    await deleteChild(scene);
+
+    // A chart may be 1 MiB, and a deployed transaction may delete 10 MiB.
+    const deletes = jest.spyOn(Transaction.prototype, 'delete');
+    await driver.settle();
+    const { contexts } = deletes.mock;
+    const sizes = countBy(contexts, one => contexts.indexOf(one));
+    deletes.mockRestore();
+
+    expect(Math.max(...Object.values(sizes))).toBe(9);
+    expect(await list(childRecordsAfter(Charts, child.id))).toEqual([]);
+    expect((await fundsOf(driver, family)).owedCents).toBe(300);
+    expect(JSON.stringify(await everyDocument(driver))).not.toMatch(PERSONAL);
   });
 
   it('finishes a long history after an interruption', async () => {
