@@ -81,6 +81,10 @@ export const brokerEvents: Webhook = {
     if (!event) {
       return { status: 403 };
     }
+    if (event.kind === 'dividend' && event.amountCents < 0) {
+      world.report('brokerMessageUnsound', { eventId: event.id });
+      return { status: 400 };
+    }
     const id = `broker_${keyedHash(world, event.id)}`;
     const operation = { id, callerId: 'broker', name: event.kind, input: null };
     const owned = await transact(world, event.account.familyId, async work => {

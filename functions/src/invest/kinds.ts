@@ -5,7 +5,7 @@ import { openRequestsOf } from '../../../domain/queries/requests';
 import type { Request } from '../../../domain/records/requests';
 import { afterSale, shares } from '../../../domain/shares';
 import { refuse } from '../core/refuse';
-import type { StockOrder } from '../gateways/broker';
+import type { Fill, StockOrder } from '../gateways/broker';
 import { post } from '../ledger/post';
 import { through, type Kind } from '../requests/kind';
 import { holdingAt, saveHolding, type Place } from './holdings';
@@ -26,6 +26,13 @@ const orderTo =
     return { account: { familyId, ...owner }, symbol, side, amountCents };
   };
 
+/** Many brokers sign a fill by its side. Booked like that, it would make money or shares from nothing. */
+function needUnsigned(fill: Fill) {
+  if (fill.shares < 0 || fill.amountCents < 0) {
+    throw new Error('A fill is negative');
+  }
+}
+
 export const stockBuyKind: Kind = {
   transactionType: 'stock_buy',
   title: name => `Buying ${name} stock`,
@@ -45,6 +52,7 @@ export const stockBuyKind: Kind = {
   provider: through('broker', {
     order: orderTo('buy'),
     async receive(work, request, fill) {
+      needUnsigned(fill);
       const holding = await holdingAt(work, placeOf(request));
       saveHolding(work, {
         ...holding,
@@ -87,7 +95,9 @@ export const stockSellKind: Kind = {
   },
   provider: through('broker', {
     order: orderTo('sell'),
-    async receive(work, request, { shares: sold, amountCents }, externalRef) {
+    async receive(work, request, fill, externalRef) {
+      needUnsigned(fill);
+      const { shares: sold, amountCents } = fill;
       const holding = await holdingAt(work, placeOf(request));
       if (sold > holding.shares) {
         // The task tries again, by when the missing split or purchase has been recorded.

@@ -131,3 +131,26 @@ test('an event with a missing or wrong signature changes nothing', async () => {
   }
   expect((await balances()).save).toBe(1000);
 });
+
+test('a negative dividend or fill moves nothing, and is reported', async () => {
+  const { driver, broker, sell, approve, balances, holdings } =
+    await shareholder();
+  const before = [await balances(), await holdings()];
+  const [dividend] = await broker.payDividend('RKTL', 100, true);
+  expect(await broker.send({ ...dividend, amountCents: -25 })).toEqual({
+    status: 400,
+  });
+
+  jest.spyOn(driver.world.gateways.broker, 'submit').mockResolvedValue({
+    status: 'succeeded',
+    reference: 'sale',
+    receipt: { shares: -250_000, amountCents: 1000 },
+  });
+  await approve(sell());
+
+  expect([await balances(), await holdings()]).toEqual(before);
+  expect(driver.reports.map(({ event }) => event)).toEqual([
+    'brokerMessageUnsound',
+    'taskFailed',
+  ]);
+});
