@@ -5,13 +5,12 @@ import { idField } from './fields';
  * What a sign-in token says. Claims never refresh, so whether a parent is the owner is read from
  * their record instead.
  */
-export const claimsSchema = z.object({
+const claimsSchema = z.object({
   familyId: idField,
   role: z.enum(['parent', 'child']),
   childId: idField.optional(),
   deviceId: idField,
 });
-export type Claims = z.infer<typeof claimsSchema>;
 
 /** `userId` is the Auth user's id, and that of their Parent or Child record. */
 export const sessionSchema = claimsSchema.extend({ userId: idField });

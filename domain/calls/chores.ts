@@ -30,7 +30,7 @@ const setOf = <T extends z.ZodType>(item: T, max: number) =>
     .overwrite(items => [...new Set(items)]);
 
 export const choreValueField = amountField(0, MAX_CHORE_CENTS);
-export const choreNoteField = noteField(MAX_NOTE_LENGTH);
+const choreNoteField = noteField(MAX_NOTE_LENGTH);
 
 export const choreFields = {
   title: textField(MAX_TITLE_LENGTH),

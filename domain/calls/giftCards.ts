@@ -35,6 +35,6 @@ export const giftCardsCalls = defineCalls({
       used: z.boolean(),
     }),
     result: returns(),
-    refusals: [],
+    refusals: ['tooManyGiftCards'],
   },
 });

@@ -4,6 +4,8 @@ import { idField, instantField, timeField } from '../fields';
 import { defineCalls, OWNER, PARENTS, returns } from './define';
 import { nameField, timezoneField } from './family';
 
+export const MAX_ZONE_MOVES_DAILY = 10;
+
 export const settingsSchema = z.strictObject({
   name: nameField,
   timezone: timezoneField,
@@ -29,7 +31,7 @@ export const householdCalls = defineCalls({
     roles: PARENTS,
     input: settingsSchema.partial(),
     result: returns(),
-    refusals: [],
+    refusals: ['tooOften'],
   },
   setMyTexts: {
     roles: PARENTS,

@@ -8,6 +8,7 @@ import { ANYONE, defineCalls, PARENTS, returns } from './define';
 export const MAX_CODES_PER_NUMBER_HOURLY = 5;
 export const MAX_CODES_PER_NUMBER_DAILY = 15;
 export const MAX_CODES_PER_CALLER_HOURLY = 20;
+export const MAX_RECOVERY_CODES_DAILY = 5;
 
 export const deviceNameField = textField(60);
 
@@ -61,7 +62,7 @@ export const signInCalls = defineCalls({
     roles: PARENTS,
     input: z.strictObject({}),
     result: returns<{ recoveryCode: string }>(),
-    refusals: [],
+    refusals: ['tooOften'],
   },
   declineRecoveryCode: {
     roles: PARENTS,

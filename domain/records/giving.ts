@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { familyCollection, type RecordOf } from '../collections';
+import { familyCollection } from '../collections';
 import { centsField } from '../fields';
 
 /** All that one child has given, so that no screen adds up their history. Has the child's id. */
@@ -11,4 +11,3 @@ export const GivingTotals = familyCollection('givingTotals', 'child', {
     z.object({ id: z.string(), name: z.string(), totalCents: centsField }),
   ),
 });
-export type GivingTotal = RecordOf<typeof GivingTotals>;

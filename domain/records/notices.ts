@@ -1,11 +1,10 @@
 import * as z from 'zod';
-import { familyCollection, type RecordOf } from '../collections';
+import { familyCollection } from '../collections';
 
 /** Written by the person whose id it has. Without one, notices are on. */
 export const Preferences = familyCollection('preferences', 'self', {
   notices: z.boolean(),
 });
-export type Preference = RecordOf<typeof Preferences>;
 
 /** Has its device's id. */
 export const PushAddresses = familyCollection('pushAddresses', 'server', {

@@ -1,5 +1,7 @@
+import { minutesUntil } from '../../../domain/lockout';
 import { RateLimits } from '../../../domain/records/system';
 import { keyedHash } from './hash';
+import { refuse } from './refuse';
 import type { Work } from './work';
 
 export interface Rate {
@@ -24,4 +26,11 @@ export async function countUse(
     return { retryAt: window.purgeAt };
   }
   work.put(RateLimits, { ...window, count: window.count + 1 });
+}
+
+export async function holdToRate(work: Work, rate: Rate, subject: string) {
+  const exceeded = await countUse(work, rate, subject);
+  if (exceeded) {
+    refuse('tooOften', { minutes: minutesUntil(exceeded.retryAt, work.now) });
+  }
 }

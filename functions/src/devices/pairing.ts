@@ -13,13 +13,13 @@ import {
 import { Children, Families } from '../../../domain/records/family';
 import type { Pairing } from '../../../domain/session';
 import type { Handler } from '../core/feature';
+import { holdToRate } from '../core/rateLimit';
 import { keyedHash } from '../core/hash';
 import type { Reader } from '../core/reader';
 import { refuse } from '../core/refuse';
 import { transact, type Work } from '../core/work';
 import { familyWithCode } from '../signIn/familyCodes';
 import { checkGuess } from '../signIn/lockout';
-import { holdToRate } from '../signIn/rates';
 import { randomCode, randomSecret } from '../signIn/secrets';
 import { addDevice, removeDevice, setDeviceUsers } from './records';
 

@@ -7,12 +7,12 @@ import {
   Invites,
 } from '../../../domain/records/family';
 import type { Handler } from '../core/feature';
+import { holdToRate } from '../core/rateLimit';
 import { needGateway, refuse } from '../core/refuse';
 import type { Work } from '../core/work';
 import { announceSignIn } from '../signIn/alerts';
 import { needServedCountry, phoneKey } from '../signIn/phones';
 import { spendProof } from '../signIn/proofs';
-import { holdToRate } from '../signIn/rates';
 import { openParentSession } from '../signIn/sessions';
 import { textNumber } from '../texts/send';
 import { addParent } from './addParent';

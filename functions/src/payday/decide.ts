@@ -1,3 +1,4 @@
+import { DAY } from '../../../domain/days';
 import {
   bonusesOfPayday,
   choresOfPayday,
@@ -11,6 +12,7 @@ import {
   type Payday,
 } from '../../../domain/records/payday';
 import type { TransactionScope } from '../core/feature';
+import { countUse } from '../core/rateLimit';
 import { refuse } from '../core/refuse';
 import type { Work } from '../core/work';
 import { closePrompts } from '../texts/prompts';
@@ -63,6 +65,9 @@ export async function approve(
 
 const UNAPPROVED = { approvedVia: null, approvedAt: null };
 
+/** Two parents can approve and hold a payday in turn for as long as they like. */
+const OVERRULED_TEXTS = { name: 'overruledTexts', max: 3, windowMs: DAY };
+
 export async function decline(
   work: Work,
   payday: Payday,
@@ -80,7 +85,7 @@ export async function decline(
     const overruled = (await reachableParents(work)).find(
       ({ id }) => id === approver.id,
     );
-    if (overruled) {
+    if (overruled && !(await countUse(work, OVERRULED_TEXTS, overruled.id))) {
       textParent(work, overruled, await standingOf(work, held));
     }
   }

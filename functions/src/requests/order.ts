@@ -13,7 +13,7 @@ import type { Provider } from './kind';
 import { KINDS, requestNotice } from './kinds';
 
 /** The app makes a request's id, so alone it is unique only within the family. */
-export const orderKey = (familyId: string, requestId: string) =>
+const orderKey = (familyId: string, requestId: string) =>
   `${familyId}_${requestId}`;
 
 export const requestIdIn = (key: string) => key.slice(key.lastIndexOf('_') + 1);

@@ -1,9 +1,12 @@
 import type { CheckedInput } from '../../../domain/calls';
+import { MAX_RECOVERY_CODES_DAILY } from '../../../domain/calls/signIn';
 import { RECOVERY_CODE } from '../../../domain/codes';
+import { DAY } from '../../../domain/days';
 import { recoveryCodeWithHash } from '../../../domain/queries/signIn';
 import { Parents } from '../../../domain/records/family';
 import { RecoveryCodes } from '../../../domain/records/signIn';
 import type { Handler } from '../core/feature';
+import { holdToRate } from '../core/rateLimit';
 import { keyedHash } from '../core/hash';
 import { NO_FAMILY, Reader } from '../core/reader';
 import { refuse } from '../core/refuse';
@@ -16,11 +19,19 @@ import { earlierSignIn, spendProof } from './proofs';
 import { randomCode } from './secrets';
 import { openParentSession } from './sessions';
 
+/** Each new one texts the parents. */
+const NEW_CODES = {
+  name: 'recoveryCodes',
+  max: MAX_RECOVERY_CODES_DAILY,
+  windowMs: DAY,
+};
+
 const hashOf = (world: World, code: string) =>
   keyedHash(world, 'recoveryCode', code);
 
 export const createRecoveryCode: Handler<'createRecoveryCode'> = {
   async transact({ work, actor: { id, name } }) {
+    await holdToRate(work, NEW_CODES, id);
     if ((await work.need(Parents, id)).recovery === 'saved') {
       await alertParents(
         work,

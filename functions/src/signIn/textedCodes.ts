@@ -8,6 +8,7 @@ import { DAY, HOUR, MINUTE } from '../../../domain/days';
 import { newId } from '../../../domain/ids';
 import { SignInCodes } from '../../../domain/records/signIn';
 import type { Handler } from '../core/feature';
+import { holdToRate } from '../core/rateLimit';
 import { keyedHash } from '../core/hash';
 import { NO_FAMILY } from '../core/reader';
 import { needGateway } from '../core/refuse';
@@ -15,7 +16,6 @@ import { transact, type Work } from '../core/work';
 import type { World } from '../core/world';
 import { checkGuess } from './lockout';
 import { needServedCountry, phoneKey } from './phones';
-import { holdToRate } from './rates';
 import { randomCode } from './secrets';
 
 const PER_CALLER = {

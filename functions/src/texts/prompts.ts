@@ -1,3 +1,4 @@
+import { randomInt } from 'es-toolkit';
 import { DAY } from '../../../domain/days';
 import { openPromptsTo } from '../../../domain/queries/texts';
 import type { Query } from '../../../domain/query';
@@ -57,12 +58,13 @@ export async function openPrompt(work: Work, parentId: string, about: Subject) {
     repliedAt: null,
     replyText: null,
     result: null,
-    purgeAt: work.now + PROMPT_LIFE,
+    // It is indexed across families, and an index on a rising time could not take Thursday's rush.
+    purgeAt: work.now + PROMPT_LIFE - randomInt(DAY),
   });
 }
 
 /** A query's filter does not see what this transaction has closed. */
-export const stillOpen = async (reader: Reader, query: Query<SmsPrompt>) =>
+const stillOpen = async (reader: Reader, query: Query<SmsPrompt>) =>
   (await reader.list(query)).filter(({ result }) => result === null);
 
 export async function closePrompts(work: Work, query: Query<SmsPrompt>) {

@@ -153,7 +153,14 @@ describe('a disputed top-up of 20.00, of which a child has 15.00', () => {
   }
 
   test('is taken from the family once, never from the child, and the next top-up repays first', async () => {
-    const { driver, family, books } = await disputed('open', 'open', 'lost');
+    const { driver, family, books, notices } = await disputed(
+      'open',
+      'open',
+      'lost',
+    );
+    expect(await notices()).toMatchObject([
+      { kind: 'topUpDisputed', amountCents: 2000 },
+    ]);
     expect(await books()).toMatchObject({ spend: 1500, family: 0, owed: 1500 });
 
     await fund(driver, family, 1000);

@@ -41,6 +41,14 @@ export async function newHousehold() {
     return balances;
   }
 
+  /** The notices that the parent gets from what is still in the outbox. */
+  async function notices() {
+    await driver.call(family.owner, 'registerPush', { address: 'parent' });
+    await driver.settle();
+    const inbox = await driver.controls.push.inbox('parent');
+    return inbox.map(({ message }) => message);
+  }
+
   return {
     driver,
     family,
@@ -48,6 +56,7 @@ export async function newHousehold() {
     read,
     transactions,
     books,
+    notices,
     processor: driver.controls.payments,
   };
 }

@@ -1,6 +1,12 @@
-import { sortBy } from 'es-toolkit';
+import { range, sortBy } from 'es-toolkit';
 import { cashOut, fund, giveMoney, withdraw } from '../../../dev/driver/money';
 import { HOUR, MINUTE } from '../../../domain/days';
+import {
+  MAX_REFUNDS_AT_ONCE,
+  refundablePayments,
+} from '../../../domain/queries/funding';
+import { Payments } from '../../../domain/records/funding';
+import { transact } from '../../../functions/src/core/work';
 import { refusalOf } from '../../support/server';
 import { newHousehold } from './household';
 
@@ -68,7 +74,8 @@ test('the balance is refunded to its payments, newest first, with no minimum', a
 });
 
 test('a refund that the bank returns comes back once, and then goes out as a payout', async () => {
-  const { processor, takeOut, sent, books, transactions } = await funded();
+  const { processor, takeOut, sent, books, transactions, notices } =
+    await funded();
   await takeOut(1500);
   const [{ id, tag }] = await sent();
 
@@ -83,6 +90,9 @@ test('a refund that the bank returns comes back once, and then goes out as a pay
   expect(await books()).toMatchObject({ family: 2000 });
   expect(await transactions('withdrawal')).toMatchObject([
     { status: 'failed', reason: 'refundRejected' },
+  ]);
+  expect(await notices()).toMatchObject([
+    { kind: 'withdrawalFailed', amountCents: 1500 },
   ]);
   expect(await takeOut(2000)).toEqual({ refundCents: 0, payoutCents: 2000 });
   expect((await sent())[1]).toMatchObject({
@@ -113,3 +123,34 @@ test.each(['timeOut', 'loseAnswer'])(
     expect(await books()).toMatchObject({ family: 0 });
   },
 );
+
+test('no payout is made while older payments could take a refund, nor to a lost phone', async () => {
+  const { driver, family, read, takeOut, books } = await funded();
+  const { familyId, owner } = family;
+  const [payment] = await read().list(refundablePayments());
+  const store = payments =>
+    transact(driver.world, familyId, async work =>
+      payments.forEach(one => work.put(Payments, one)),
+    );
+  const newer = range(MAX_REFUNDS_AT_ONCE).map(number => ({
+    ...payment,
+    id: `newer${number}`,
+    amountCents: 1,
+    createdAt: payment.createdAt + 1,
+  }));
+
+  await store([{ ...payment, refundable: false }]);
+  await driver.call(owner, 'reportLostPhone', {
+    parentId: owner.session.userId,
+    deviceId: null,
+    freezeCards: false,
+  });
+  expect((await refusalOf(takeOut(2000))).code).toBe('payoutPhoneLost');
+
+  await store([payment, ...newer]);
+  expect(await refusalOf(takeOut(2000))).toMatchObject({
+    code: 'withdrawInParts',
+    params: { refundCents: MAX_REFUNDS_AT_ONCE },
+  });
+  expect(await books()).toMatchObject({ family: 2000 });
+});

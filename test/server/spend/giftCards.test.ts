@@ -93,7 +93,8 @@ test('a card marked as used keeps its code, and can be marked back', async () =>
 });
 
 test('the Wallet takes no more unused cards than it can show', async () => {
-  const { driver, child, id, named, read, multiply } = await childWithCard();
+  const { driver, child, id, named, read, multiply, approve } =
+    await childWithCard();
   await multiply(
     GiftCards,
     await read().need(GiftCards, id),
@@ -103,7 +104,10 @@ test('the Wallet takes no more unused cards than it can show', async () => {
     'tooManyGiftCards',
   );
   await driver.call(child.signIn, 'markGiftCard', { ...named, used: true });
-  await expect(askForGiftCard(driver, child, 100)).resolves.toEqual(
-    expect.any(String),
-  );
+  await approve(askForGiftCard(driver, child, 100));
+  const markBack = driver.call(child.signIn, 'markGiftCard', {
+    ...named,
+    used: false,
+  });
+  expect((await refusalOf(markBack)).code).toBe('tooManyGiftCards');
 });
