@@ -4,14 +4,14 @@ import { dailyLimitField, mailingFields } from '../../../domain/calls/card';
 import { typedAmount } from '../../../domain/fields';
 import { plainAmount } from '../../../domain/money';
 import { Banner } from '../../components/Banner';
-import { ErrorBanner } from '../../components/ErrorBanner';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { TextField } from '../../components/form/TextField';
 import { MoneyButton } from '../../components/MoneyButton';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useMoneyCall } from '../../hooks/useCall';
-import { useChild } from '../../hooks/useFamily';
+import { useChildName } from '../../hooks/useFamily';
+import { useFinish } from '../../hooks/useFinish';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { ScreenProps } from '../../navigation/types';
 import { DailyLimitField } from './DailyLimitField';
@@ -37,14 +37,12 @@ const MAILING = [
   },
 ] as const;
 
-export default function OrderCardScreen({
-  route,
-  navigation,
-}: ScreenProps<'OrderCard'>) {
+export default function OrderCardScreen({ route }: ScreenProps<'OrderCard'>) {
   const { t } = useTranslation();
   const { childId, replaces } = route.params;
-  const name = useChild(childId).data?.displayName ?? '';
+  const name = useChildName(childId);
   const job = replaces ? 'replace' : 'order';
+  const finish = useFinish();
   const order = useMoneyCall('orderCard');
   const { control, submit, error } = useSchemaForm(schema, {
     ...Object.fromEntries(MAILING.map(field => [field.name, ''])),
@@ -58,18 +56,13 @@ export default function OrderCardScreen({
       { summary: t('card.order.summary', { name }) },
     );
   const footer = (
-    <>
-      <ErrorBanner text={error} />
-      <MoneyButton
-        label={t(`card.${job}.confirm`)}
-        busy={order.busy}
-        checking={order.checking}
-        onPress={submit(
-          send,
-          () => navigation.isFocused() && navigation.goBack(),
-        )}
-      />
-    </>
+    <MoneyButton
+      label={t(`card.${job}.confirm`)}
+      busy={order.busy}
+      checking={order.checking}
+      error={error}
+      onPress={submit(send, () => finish())}
+    />
   );
   return (
     <Screen title={t(`card.${job}.title`)} footer={footer}>

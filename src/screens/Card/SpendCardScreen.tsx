@@ -3,7 +3,7 @@ import { Banner } from '../../components/Banner';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { useAnswer } from '../../hooks/useAnswer';
-import { useChild } from '../../hooks/useFamily';
+import { useChildName } from '../../hooks/useFamily';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
 import { CardControls } from './CardControls';
@@ -18,7 +18,7 @@ export default function SpendCardScreen({ route }: ScreenProps<'SpendCard'>) {
   const { t } = useTranslation();
   const { childId } = route.params;
   const { role } = useSession();
-  const name = useChild(childId).data?.displayName ?? '';
+  const name = useChildName(childId);
   const latest = useCard(childId);
   const available = useAnswer('cardAvailability', {}).data?.available ?? true;
   return (

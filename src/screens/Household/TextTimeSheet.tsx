@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { settingsSchema } from '../../../domain/calls/household';
+import { CallButton } from '../../components/CallButton';
 import { DateField } from '../../components/form/DateField';
 import { Sheet } from '../../components/Sheet';
 import { useCall } from '../../hooks/useCall';
 import { useFamily } from '../../hooks/useFamily';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useWhileMounted } from '../../hooks/useWhileMounted';
-import { SaveButton } from './SaveButton';
 
 const schema = settingsSchema.pick({ textTime: true });
 
@@ -22,7 +22,12 @@ export function TextTimeSheet({ onClose }: { onClose(): void }) {
       title={t('household.textTime.title')}
       onClose={onClose}
       footer={
-        <SaveButton busy={busy} error={error} onPress={submit(run, close)} />
+        <CallButton
+          label={t('household.save')}
+          busy={busy}
+          error={error}
+          onPress={submit(run, close)}
+        />
       }
     >
       <DateField
