@@ -8,6 +8,7 @@ import { CallButton } from '../../components/CallButton';
 import { EmptyState } from '../../components/EmptyState';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { Loaded } from '../../components/Loaded';
+import { NoChildren } from '../../components/NoChildren';
 import { Screen } from '../../components/Screen';
 import { useCall, useOperationId } from '../../hooks/useCall';
 import { useToday } from '../../hooks/useClock';
@@ -25,7 +26,6 @@ import {
   type TypedChore,
 } from './choreSchema';
 import { DeleteChore } from './DeleteChore';
-import { NoChildren } from './NoChildren';
 
 function ChoreForm({ initial, chore }: { initial: TypedChore; chore?: Chore }) {
   const { t } = useTranslation();

@@ -8,13 +8,13 @@ import { ChildPicker } from '../../components/ChildPicker';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Loaded } from '../../components/Loaded';
+import { NoChildren } from '../../components/NoChildren';
 import { Screen } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
 import { useChildren } from '../../hooks/useFamily';
 import { useLive } from '../../hooks/useLive';
 import type { ScreenProps } from '../../navigation/types';
 import { AssignedChores } from './AssignedChores';
-import { NoChildren } from './NoChildren';
 import { SuggestedChores } from './SuggestedChores';
 
 /** It opens on the suggestions for a child without chores, and stays there as they are added. */

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Loaded } from '../../components/Loaded';
+import { NoChildren } from '../../components/NoChildren';
 import { Screen } from '../../components/Screen';
 import { useChildren } from '../../hooks/useFamily';
 import type { ScreenProps } from '../../navigation/types';
-import { NoChildren } from '../Chores/NoChildren';
 import { PairingChoices } from './PairingChoices';
 
 export default function PairDeviceScreen({ route }: ScreenProps<'PairDevice'>) {

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Balances } from '../../components/Balances';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
@@ -7,7 +8,6 @@ import type { ScreenProps } from '../../navigation/types';
 import { RecentActivity } from '../Activity/RecentActivity';
 import { CardSummary } from '../Card/CardSummary';
 import { WeekChart } from '../Chores/WeekChart';
-import { Balances } from './Balances';
 import { EarningsCard } from './EarningsCard';
 import { Shortcuts, type Shortcut } from './Shortcuts';
 

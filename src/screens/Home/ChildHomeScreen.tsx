@@ -1,4 +1,5 @@
 import { ageBandOn } from '../../../domain/chores/ageBand';
+import { Balances } from '../../components/Balances';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
@@ -11,7 +12,6 @@ import { BonusNotes } from '../Money/BonusNotes';
 import { NewPaySlip } from '../Payday/NewPaySlip';
 import { PaydayCountdown } from '../Payday/PaydayCountdown';
 import { SwitchChildButton } from '../SignIn/SwitchChildButton';
-import { Balances } from './Balances';
 import { EarningsCard } from './EarningsCard';
 import { Shortcuts, type Shortcut } from './Shortcuts';
 import { Sleeps } from './Sleeps';

@@ -4,14 +4,14 @@ import { AccessSettings } from '../Account/AccessSettings';
 import { AppearanceSettings } from './AppearanceSettings';
 import { ApprovalRules } from './ApprovalRules';
 import { DataSettings } from './DataSettings';
-import { FamilySettings } from './FamilySettings';
+import { HouseholdSettings } from './HouseholdSettings';
 import { NoticeSettings } from './NoticeSettings';
 
 export default function SettingsScreen() {
   const { t } = useTranslation();
   return (
     <Screen title={t('household.title')}>
-      <FamilySettings />
+      <HouseholdSettings />
       <ApprovalRules />
       <NoticeSettings />
       <AppearanceSettings />

@@ -10,6 +10,7 @@ import {
 import { typedAmount } from '../../../domain/fields';
 import { NO_FUNDS } from '../../../domain/records/ledger';
 import { BONUS_MODES } from '../../../domain/records/money';
+import { ForChild, type ChildFormProps } from '../../components/ForChild';
 import { AmountField } from '../../components/form/AmountField';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
@@ -23,7 +24,6 @@ import { useFinish } from '../../hooks/useFinish';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { ScreenProps } from '../../navigation/types';
 import { expectAreas } from './expectAreas';
-import { ForChild, type ChildFormProps } from './ForChild';
 import { RecentBonuses } from './RecentBonuses';
 import { ShortFunds } from './ShortFunds';
 import { typedCents } from './typedCents';

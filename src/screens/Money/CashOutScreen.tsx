@@ -5,6 +5,8 @@ import { areaPart, messageField } from '../../../domain/calls/money';
 import { typedAmount } from '../../../domain/fields';
 import { AREA_KINDS, plainAmount, sumCents } from '../../../domain/money';
 import type { Area } from '../../../domain/records/ledger';
+import { Balances } from '../../components/Balances';
+import { ForChild, type ChildFormProps } from '../../components/ForChild';
 import { AmountField } from '../../components/form/AmountField';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { TextField } from '../../components/form/TextField';
@@ -17,10 +19,8 @@ import { useFinish } from '../../hooks/useFinish';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { ScreenProps } from '../../navigation/types';
 import { areaLooks } from '../../theme/areas';
-import { Balances } from '../Home/Balances';
 import { coveredBy } from './coveredBy';
 import { expectAreas } from './expectAreas';
-import { ForChild, type ChildFormProps } from './ForChild';
 import { typedCents } from './typedCents';
 
 /** An area that is left blank gives nothing. */

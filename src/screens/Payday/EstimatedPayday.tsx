@@ -3,9 +3,9 @@ import { addDays } from '../../../domain/days';
 import { totalOf } from '../../../domain/payday/lines';
 import { HeroBalance } from '../../components/HeroBalance';
 import { Loaded } from '../../components/Loaded';
+import { NoChildren } from '../../components/NoChildren';
 import { Stack } from '../../components/Stack';
 import { useFamily } from '../../hooks/useFamily';
-import { NoChildren } from '../Chores/NoChildren';
 import { ChildPayCard } from './ChildPayCard';
 import { useEstimate } from './useEstimate';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { ForChild, type ChildFormProps } from '../../components/ForChild';
 import { Screen } from '../../components/Screen';
 import { useIsParent } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
-import { ForChild, type ChildFormProps } from '../Money/ForChild';
 import { InterestRate } from './InterestRate';
 import { SaveGrowth } from './SaveGrowth';
 

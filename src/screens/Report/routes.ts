@@ -5,5 +5,8 @@ export type ReportParams = {
 };
 
 export const reportRoutes: Routes<ReportParams> = {
-  Report: { for: ['parent', 'child'], load: () => import('./ReportScreen') },
+  Report: {
+    for: ['parent', 'child'],
+    load: () => import('./ChildReportScreen'),
+  },
 };

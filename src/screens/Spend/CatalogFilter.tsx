@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_SEARCH_LENGTH } from '../../../domain/calls/invest';
 import { ChipGroup } from '../../components/ChipGroup';
 import { SearchField } from '../../components/SearchField';
-import { categoryIcon } from './categoryIcon';
+import { iconOfCategory } from './iconOfCategory';
 import type { CatalogChoice } from './useCatalogFilter';
 
 interface Props {
@@ -31,7 +31,7 @@ export function CatalogFilter({ label, categories, choice, onChange }: Props) {
             ...categories.map(value => ({
               value,
               label: value,
-              icon: categoryIcon(value),
+              icon: iconOfCategory(value),
             })),
           ]}
           value={choice.category}

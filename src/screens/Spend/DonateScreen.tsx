@@ -11,9 +11,9 @@ import { useAnswer } from '../../hooks/useAnswer';
 import { useLive } from '../../hooks/useLive';
 import { useSession } from '../../hooks/useSession';
 import { CatalogFilter } from './CatalogFilter';
-import { categoryIcon } from './categoryIcon';
 import { CharitySheet } from './CharitySheet';
 import { HubScreen } from './HubScreen';
+import { iconOfCategory } from './iconOfCategory';
 import { useCatalogFilter } from './useCatalogFilter';
 
 export function DonateScreen() {
@@ -29,7 +29,7 @@ export function DonateScreen() {
     return (
       <Card variant="list">
         <ListRow
-          icon={categoryIcon(charity.category) ?? 'hand-heart'}
+          icon={iconOfCategory(charity.category) ?? 'hand-heart'}
           tone="amber"
           title={charity.name}
           description={charity.about}

@@ -4,9 +4,9 @@ import { leastAmount, type Brand } from '../../../domain/catalogs';
 import { useAnswer } from '../../hooks/useAnswer';
 import { BrandSheet } from './BrandSheet';
 import { CatalogFilter } from './CatalogFilter';
-import { categoryIcon } from './categoryIcon';
 import { GiftFace, useFaceColumns } from './GiftFace';
 import { HubScreen } from './HubScreen';
+import { iconOfCategory } from './iconOfCategory';
 import { useCatalogFilter } from './useCatalogFilter';
 
 export function GiftCardsScreen() {
@@ -18,7 +18,7 @@ export function GiftCardsScreen() {
   const face = (brand: Brand) => (
     <GiftFace
       name={brand.name}
-      icon={categoryIcon(brand.category)}
+      icon={iconOfCategory(brand.category)}
       caption={t('spend.giftCards.from', {
         minCents: leastAmount(brand.amounts),
       })}

@@ -1,9 +1,9 @@
 import { mapValues } from 'es-toolkit';
-import { AREA_KINDS } from '../../../domain/money';
-import { AreaTiles } from '../../components/AreaTiles';
-import { Loaded } from '../../components/Loaded';
-import { useAreas } from '../../hooks/useBalances';
+import { AREA_KINDS } from '../../domain/money';
+import { useAreas } from '../hooks/useBalances';
+import { AreaTiles } from './AreaTiles';
 import { CoinJars } from './CoinJars';
+import { Loaded } from './Loaded';
 
 interface Props {
   childId: string;

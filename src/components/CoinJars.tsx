@@ -1,16 +1,16 @@
 import { range } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { coinsFor, JAR_COINS } from '../../../domain/coins';
-import { AREA_KINDS, type AreaKind, type ByArea } from '../../../domain/money';
-import { Amount } from '../../components/Amount';
-import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Row';
-import { Text } from '../../components/Text';
-import { usePlatform } from '../../hooks/usePlatform';
-import { areaLooks } from '../../theme/areas';
-import { brand } from '../../theme/brand';
-import { circle, radius, space } from '../../theme/scales';
+import { coinsFor, JAR_COINS } from '../../domain/coins';
+import { AREA_KINDS, type AreaKind, type ByArea } from '../../domain/money';
+import { usePlatform } from '../hooks/usePlatform';
+import { areaLooks } from '../theme/areas';
+import { brand } from '../theme/brand';
+import { circle, radius, space } from '../theme/scales';
+import { Amount } from './Amount';
+import { Icon } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
 
 const COIN = 17;
 const COINS_ACROSS = 4;

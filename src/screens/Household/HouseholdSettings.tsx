@@ -8,7 +8,7 @@ import { useFamily } from '../../hooks/useFamily';
 import { zoneName } from '../../i18n/timeZones';
 import { TextTimeSheet } from './TextTimeSheet';
 
-export function FamilySettings() {
+export function HouseholdSettings() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { name, timezone, textTime } = useFamily();

@@ -16,4 +16,4 @@ const ICONS = new Map<string, IconName>([
 ]);
 
 /** Providers name their own categories, so not each one has a picture. */
-export const categoryIcon = (category: string) => ICONS.get(category);
+export const iconOfCategory = (category: string) => ICONS.get(category);

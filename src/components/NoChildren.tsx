@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyState } from './EmptyState';
 
 export function NoChildren({ hint }: { hint: string }) {
   const { t } = useTranslation();

@@ -9,9 +9,9 @@ import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { ScreenProps } from '../../navigation/types';
-import { EntryForm } from '../SignIn/EntryForm';
-import { useEntryCall } from '../SignIn/useEntryCall';
+import { EntryForm } from './EntryForm';
 import { NewParentFields } from './NewParentFields';
+import { useEntryCall } from './useEntryCall';
 
 const schema = familyCalls.joinFamily.input.omit({
   proof: true,

@@ -20,7 +20,7 @@ import { useReport } from './useReport';
 const isBlank = (week: ReportWeek) =>
   week.due === 0 && MEASURES.every(measure => week[measure] === 0);
 
-export default function ReportScreen({ route }: ScreenProps<'Report'>) {
+export default function ChildReportScreen({ route }: ScreenProps<'Report'>) {
   const { t } = useTranslation();
   const { childId } = route.params;
   const { role } = useSession();

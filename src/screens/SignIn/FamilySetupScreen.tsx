@@ -8,9 +8,9 @@ import { TimeZoneField } from '../../components/form/TimeZoneField';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { ScreenProps } from '../../navigation/types';
-import { EntryForm } from '../SignIn/EntryForm';
-import { useEntryCall } from '../SignIn/useEntryCall';
+import { EntryForm } from './EntryForm';
 import { NewParentFields } from './NewParentFields';
+import { useEntryCall } from './useEntryCall';
 
 const schema = familyCalls.createFamily.input.omit({
   proof: true,

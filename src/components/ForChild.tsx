@@ -1,14 +1,14 @@
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { familyChildren } from '../../../domain/queries/family';
-import type { Child } from '../../../domain/records/family';
-import { ChildPicker } from '../../components/ChildPicker';
-import { Loaded } from '../../components/Loaded';
-import { Screen } from '../../components/Screen';
-import { useChild } from '../../hooks/useFamily';
-import { useLive } from '../../hooks/useLive';
-import { useIsParent, useSession } from '../../hooks/useSession';
-import { NoChildren } from '../Chores/NoChildren';
+import { familyChildren } from '../../domain/queries/family';
+import type { Child } from '../../domain/records/family';
+import { useChild } from '../hooks/useFamily';
+import { useLive } from '../hooks/useLive';
+import { useIsParent, useSession } from '../hooks/useSession';
+import { ChildPicker } from './ChildPicker';
+import { Loaded } from './Loaded';
+import { NoChildren } from './NoChildren';
+import { Screen } from './Screen';
 
 export interface ChildFormProps {
   title: string;
