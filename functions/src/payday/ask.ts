@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import { formatMoney } from '../../../domain/money';
 import type { Earnings } from '../../../domain/payday/lines';
 import { pendingRequests } from '../../../domain/queries/requests';
@@ -50,7 +51,7 @@ async function numberRequests(
         (await openRequestPrompt(work, parentId, request, description)),
     );
   }
-  return prompts;
+  return sortBy(prompts, ['number']);
 }
 
 /** Thursday's text. The payday is numbered last, so that a bare YES means it and nothing else. */
