@@ -91,7 +91,12 @@ export const choresCalls = defineCalls({
       .strictObject({ operationId: operationIdField, ...choreFields })
       .check(hasDays),
     result: returns<{ choreId: string }>(),
-    refusals: ['choreDatePassed', 'tooManyChores', 'tooManyChoresForChild'],
+    refusals: [
+      'choreDatePassed',
+      'tooManyChores',
+      'tooManyChoresForChild',
+      'tooOften',
+    ],
   },
   editChore: {
     roles: PARENTS,

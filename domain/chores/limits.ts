@@ -1,5 +1,7 @@
 export const MAX_CHORES = 150;
 export const MAX_CHORES_PER_CHILD = 50;
+/** A deleted chore leaves marks in the week's chart, which must stay one document. */
+export const MAX_NEW_CHORES_DAILY = 200;
 export const MAX_CHORE_CENTS = 2000;
 export const MAX_TITLE_LENGTH = 60;
 export const MAX_NOTE_LENGTH = 200;

@@ -1,3 +1,4 @@
+import { assignChore } from '../../dev/driver/chores';
 import { addCoParent } from '../../dev/driver/family';
 import { startTopUp } from '../../dev/driver/money';
 import { approvePayday, buildPayday } from '../../dev/driver/payday';
@@ -7,6 +8,7 @@ import {
 } from '../../domain/calls/funding';
 import { MAX_ZONE_MOVES_DAILY } from '../../domain/calls/household';
 import { MAX_RECOVERY_CODES_DAILY } from '../../domain/calls/signIn';
+import { MAX_NEW_CHORES_DAILY } from '../../domain/chores/limits';
 import { DAY } from '../../domain/days';
 import { newId } from '../../domain/ids';
 import { paydaySeen } from '../../domain/payday/state';
@@ -14,8 +16,8 @@ import { RateLimits } from '../../domain/records/system';
 import { refusalOf } from '../support/server';
 import { household } from './payday/household';
 
-test('top-ups, withdrawals, recovery codes and moves between zones each stop at a daily limit', async () => {
-  const { driver, family } = await household();
+test('top-ups, withdrawals, new chores, recovery codes and moves between zones each stop at a daily limit', async () => {
+  const { driver, family, maya } = await household();
   const { world } = driver;
   const call = (name, input) => driver.call(family.owner, name, input);
   const zones = Intl.supportedValuesOf('timeZone');
@@ -40,6 +42,11 @@ test('top-ups, withdrawals, recovery codes and moves between zones each stop at 
       'tooOften',
       MAX_ZONE_MOVES_DAILY,
       () => call('updateSettings', { timezone: zones.shift() }),
+    ],
+    [
+      'tooOften',
+      MAX_NEW_CHORES_DAILY,
+      () => assignChore(driver, family, [maya.id]),
     ],
   ]) {
     await driver.setClock(world.now() + DAY);

@@ -1,9 +1,12 @@
 import { range } from 'es-toolkit';
+import { startFamily } from '../../dev/driver/family';
+import { DAY, MINUTE } from '../../domain/days';
 import { Jobs, Outbox, Schedules } from '../../domain/records/system';
 import { transact } from '../../functions/src/core/work';
 import { carryOutNew } from '../../functions/src/outbox/carryOut';
 import { LEASE } from '../../functions/src/outbox/task';
 import { fanOut, JOB_LEASE } from '../../functions/src/schedule/sweep';
+import { wake } from '../../functions/src/schedule/wake';
 import { textNumber } from '../../functions/src/texts/send';
 import { newDriver } from '../support/server';
 
@@ -29,6 +32,24 @@ test('families that fall due together are all handed out, and again only when th
   expect(await handedOutAfter(0)).toEqual(due);
   expect(await handedOutAfter(JOB_LEASE - 1)).toEqual([...due, 'later']);
   expect(await handedOutAfter(1)).toEqual([...due, ...due, 'later'].sort());
+});
+
+test('a family whose steps fail is tried again in a minute, gains no record, and delays no other', async () => {
+  const driver = newDriver();
+  const { world } = driver;
+  const { familyId } = await startFamily(driver);
+  await transact(world, 'gone', async work => wake(work));
+  await driver.travelTo(world.now() + DAY);
+  const waitOf = async id =>
+    (await driver.read(id).need(Schedules, id)).dueAt - world.now();
+
+  expect(await waitOf('gone')).toBe(MINUTE);
+  expect(await waitOf(familyId)).toBeGreaterThan(MINUTE);
+  expect(await world.db.doc('families/gone').listCollections()).toEqual([]);
+  expect(driver.reports[0]).toMatchObject({
+    event: 'stepFailed',
+    details: { familyId: 'gone' },
+  });
 });
 
 describe('an outbox entry', () => {

@@ -1,14 +1,23 @@
 import {
   MAX_CHORES,
   MAX_CHORES_PER_CHILD,
+  MAX_NEW_CHORES_DAILY,
 } from '../../../domain/chores/limits';
+import { DAY } from '../../../domain/days';
 import { activeChores } from '../../../domain/queries/chores';
 import { Chores, type Chore } from '../../../domain/records/chores';
 import { Children } from '../../../domain/records/family';
 import type { Handler, TransactionScope } from '../core/feature';
+import { holdToRate } from '../core/rateLimit';
 import { refuse } from '../core/refuse';
 import type { Work } from '../core/work';
 import { comingDays, planChores, replanChore } from './plan';
+
+const NEW_CHORES = {
+  name: 'newChores',
+  max: MAX_NEW_CHORES_DAILY,
+  windowMs: DAY,
+};
 
 type Draft = Omit<Chore, 'familyId' | 'active' | 'since'>;
 
@@ -46,6 +55,7 @@ async function saveChore({ work, today }: TransactionScope, draft: Draft) {
 
 export const createChore: Handler<'createChore'> = {
   async transact(scope, { operationId: choreId, ...fields }) {
+    await holdToRate(scope.work, NEW_CHORES, scope.family.id);
     await saveChore(scope, { id: choreId, ...fields });
     return { choreId };
   },

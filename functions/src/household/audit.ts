@@ -9,6 +9,7 @@ import {
   unauditedTransactions,
 } from '../../../domain/queries/household';
 import { runningPaydays } from '../../../domain/queries/payday';
+import { Families } from '../../../domain/records/family';
 import { AUDIT_ID, Audits } from '../../../domain/records/household';
 import { areaId, Areas, Transactions } from '../../../domain/records/ledger';
 import { Reader } from '../core/reader';
@@ -52,6 +53,8 @@ async function auditBatch(work: Work) {
   const [audit, batch] = await Promise.all([
     work.get(Audits, AUDIT_ID),
     work.list(unauditedTransactions()),
+    // Or a run that overlaps the family's deletion would leave a record behind.
+    work.need(Families, work.familyId),
   ]);
   const totals = { ...audit?.totals };
   const findings: Finding[] = [];

@@ -12,6 +12,8 @@ import { RateLimits } from '../../../domain/records/system';
 import deployed from '../../../firestore.indexes.json';
 import { transact } from '../../../functions/src/core/work';
 import { expireRecords } from '../../../functions/src/household/expiry';
+import { openPrompt } from '../../../functions/src/texts/prompts';
+import { newDriver } from '../../support/server';
 import { household } from './setUp';
 
 test('a record goes once its time has passed, and nothing else does', async () => {
@@ -45,6 +47,27 @@ test('a record goes once its time has passed, and nothing else does', async () =
   expect(await expireAfter(7 * DAY)).toEqual(
     expect.arrayContaining(['invites', 'invitedPhones']),
   );
+});
+
+test('questions that are sent at one instant expire spread over their 90th day', async () => {
+  const { world } = newDriver();
+  const prompts = await transact(world, 'family', work =>
+    Promise.all(
+      range(20).map(parent =>
+        openPrompt(work, `${parent}`, {
+          summary: '',
+          paydayId: '2027-01-15',
+          paydayRevision: 1,
+        }),
+      ),
+    ),
+  );
+  const lives = prompts.map(({ purgeAt }) => purgeAt - world.now());
+
+  expect(new Set(lives.map(life => Math.ceil(life / DAY)))).toEqual(
+    new Set([90]),
+  );
+  expect(Math.max(...lives) - Math.min(...lives)).toBeGreaterThan(HOUR);
 });
 
 // The emulator enforces no index. `npm run indexes` rewrites the file.

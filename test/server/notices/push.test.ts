@@ -1,5 +1,6 @@
 import { approve, assignChore, tick } from '../../../dev/driver/chores';
 import { addChild, addCoParent, startFamily } from '../../../dev/driver/family';
+import { runPayday, travelToMoment } from '../../../dev/driver/payday';
 import { newDriver } from '../../support/server';
 
 async function household() {
@@ -51,4 +52,20 @@ test("a phone that is handed to a child stops getting the parent's notices", asy
   await approve(driver, family);
 
   expect(await kindsAt('phone')).toEqual(['choresApproved']);
+});
+
+test('a parent hears that funds are short, that payday is ready, and that it is held', async () => {
+  const { driver, family, maya, register, kindsAt } = await household();
+  await register(family.owner, 'dana');
+  await register(maya.signIn, 'maya');
+
+  await travelToMoment(driver, family, 'remindAt');
+  await runPayday(driver, family);
+
+  expect(await kindsAt('dana')).toEqual([
+    'fundsShort',
+    'paydayReady',
+    'paydayHeld',
+  ]);
+  expect(await kindsAt('maya')).toEqual([]);
 });
