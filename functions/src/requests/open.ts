@@ -4,6 +4,7 @@ import {
   TEXT_FROM_CENTS,
 } from '../../../domain/calls/requests';
 import { DAY } from '../../../domain/days';
+import { familyParents } from '../../../domain/queries/family';
 import {
   MAX_OPEN_REQUESTS,
   openRequestsOf,
@@ -46,12 +47,14 @@ const addRequest = (work: Work, draft: Draft & { byParent?: true }) =>
   });
 
 async function askParents(work: Work, request: Request, name: string) {
-  if (
-    request.amountCents >= TEXT_FROM_CENTS &&
-    (await reachableParents(work)).length > 0
-  ) {
+  const [parents, texted] =
+    request.amountCents >= TEXT_FROM_CENTS
+      ? await Promise.all([work.list(familyParents()), reachableParents(work)])
+      : [[], []];
+  if (texted.length > 0) {
     await askAboutRequest(work, request, describeRequest(request, name));
-  } else {
+  }
+  if (texted.length === 0 || texted.length < parents.length) {
     notifyParents(work, { ...requestNotice('requestMade', request), name });
   }
 }

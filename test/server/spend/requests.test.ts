@@ -1,3 +1,4 @@
+import { addCoParent } from '../../../dev/driver/family';
 import { addChild, addCoParent } from '../../../dev/driver/family';
 import { moveMoney } from '../../../dev/driver/money';
 import { lastText, replyByText } from '../../../dev/driver/payday';
@@ -156,7 +157,7 @@ test('an ask and an approval whose answers were lost happen once, even if the pr
   expect(await read().list(pendingRequests())).toEqual([]);
 });
 
-test('parents get a notice below 20.00 and a text from 20.00, or a notice if nobody takes texts', async () => {
+test('parents get a notice below 20.00 and a text from 20.00, and a notice too if either has texts off', async () => {
   const { driver, family, child, listenAs } = await childWith({ spend: 2000 });
   const notices = await listenAs(family.owner);
   await askForGiftCard(driver, child, 1999);
@@ -172,6 +173,12 @@ test('parents get a notice below 20.00 and a text from 20.00, or a notice if nob
   await driver.call(family.owner, 'setMyTexts', { smsOptIn: false });
   await askForGiftCard(driver, child, 2000);
   expect(await notices()).toHaveLength(2);
+
+  const { phone } = await addCoParent(driver, family);
+  const before = await notices();
+  await askForGiftCard(driver, child, 2000);
+  expect(await notices()).toEqual([...before, 'requestMade']);
+  expect(await lastText(driver, phone)).toContain('Maya asks');
 });
 
 test('a YES by text buys the card, but not once the request is withdrawn', async () => {
