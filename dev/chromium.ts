@@ -1,9 +1,17 @@
 import which from 'which';
 import { loopback } from './addresses';
 
+/** The headless shell comes first, since it opens a page in far less time. */
+const NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
+
 export function findChromium() {
   const named = process.env.CHROMIUM_PATH;
-  return (named ? [named] : ['chromium', 'chromium-browser', 'google-chrome'])
+  return (named ? [named] : NAMES)
     .map(name => which.sync(name, { nothrow: true }))
     .find(path => path !== null);
 }
