@@ -3,7 +3,10 @@ import { urlsFrom } from './dev/addresses';
 import { launchOptions } from './dev/chromium';
 
 export default defineConfig({
-  testDir: 'test/e2e',
+  testDir: 'test',
+  testMatch: process.env.SCREENSHOTS
+    ? '{e2e,screenshots}/*.spec.ts'
+    : 'e2e/*.spec.ts',
   outputDir: 'out/e2e',
   // The tests share one database and one clock.
   workers: 1,

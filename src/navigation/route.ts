@@ -10,4 +10,4 @@ export interface Route {
   load: LoadScreen;
 }
 
-export type Routes<Params> = { [Name in keyof Params]?: Route };
+export type Routes<Params> = { [Name in keyof Params]: Route };
