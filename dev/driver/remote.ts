@@ -5,6 +5,7 @@ import { callPath } from '../../domain/calls/path';
 import { newId } from '../../domain/ids';
 import { Jobs, Outbox } from '../../domain/records/system';
 import { Refusal } from '../../domain/refusal';
+import type { SignIn } from '../../domain/session';
 import { Reader } from '../../functions/src/core/reader';
 import { sweep } from '../../functions/src/schedule/sweep';
 import { projectId } from '../addresses';
@@ -13,6 +14,12 @@ import { joinStack } from '../functions/stack';
 import type { Driver } from './driver';
 
 export interface RemoteDriver extends Driver {
+  /** Reaches any callable function, even one outside the contract. */
+  callFunction<Result>(
+    as: SignIn | null,
+    path: string,
+    input?: unknown,
+  ): Promise<Result>;
   /** Empties Firestore and Auth. */
   wipe(): Promise<void>;
   close(): Promise<void>;
@@ -47,9 +54,10 @@ export function createRemoteDriver(): RemoteDriver {
     world,
     controls: standIns.controls,
     deliver,
-    async call(as, name, input) {
+    call: (as, name, input) => driver.callFunction(as, callPath(name), input),
+    async callFunction(as, path, input) {
       const { result, error } = await postJson(
-        `${urls.functions}/${callPath(name)}`,
+        `${urls.functions}/${path}`,
         { data: input ?? null },
         {
           ...(as && (await authorization(as.token))),

@@ -18,10 +18,9 @@ function printFunctionLog(line: string) {
 /** Builds the dev backend and serves it from the emulators until the script ends. */
 export async function startBackend(
   options: Pick<EmulatorOptions, 'port' | 'dataFolder'>,
+  entry = 'dev/functions/index.ts',
 ) {
-  const builder = await context(
-    backendBuild('dev/functions/index.ts', 'dev/functions'),
-  );
+  const builder = await context(backendBuild(entry, 'dev/functions'));
   await builder.rebuild().catch(() => {
     throw new SetupError('The backend does not build.');
   });

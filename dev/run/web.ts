@@ -2,13 +2,13 @@ import waitFor from 'p-wait-for';
 import { loopback, urlsFrom } from '../addresses';
 import { atEnd, run, SetupError } from './script';
 
-const vite = (...args: string[]) =>
-  run('vite', [...args, '--config=dev/web/vite.config.mts'], {
+const vite = (folder: string, ...args: string[]) =>
+  run('vite', [...args, `--config=${folder}/vite.config.mts`], {
     stdio: ['pipe', 'inherit', 'inherit'],
   });
 
-export async function buildWeb() {
-  if (!(await vite('build'))) {
+export async function buildWeb(folder = 'dev/web') {
+  if (!(await vite(folder, 'build'))) {
     throw new SetupError('The app does not build for the browser.');
   }
 }
@@ -16,6 +16,7 @@ export async function buildWeb() {
 /** Serves the app until the script ends: `dev` from source with reload, `preview` as last built. */
 export async function serveWeb(command: 'dev' | 'preview', port: number) {
   const server = vite(
+    'dev/web',
     command,
     `--host=${loopback}`,
     `--port=${port}`,

@@ -78,12 +78,12 @@ export async function runScheduler(run: Run) {
     return;
   }
   await sweep(world);
-  const doubled = run.strikes('doubled scheduler', 15);
-  if (doubled) {
-    await sweep(world);
-  }
   const { docs } = await world.db.collection(Jobs.name).get();
   const jobs = docs.map(doc => Jobs.schema.parse(doc.data()));
+  const doubled = run.strikes('doubled scheduler', 15);
+  if (doubled) {
+    jobs.push(...jobs);
+  }
   if (doubled && run.races('schedulers at once', 10)) {
     await Promise.all(jobs.map(job => runJob(world, job)));
   } else {

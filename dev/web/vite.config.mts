@@ -16,6 +16,8 @@ export default defineConfig(({ command }) => ({
     extensions,
   },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
+  // A phone has its code on board, so a launch should not wait for the network to fetch it.
+  preview: { headers: { 'cache-control': 'max-age=3600' } },
   build: {
     outDir: '../../out/web',
     emptyOutDir: true,

@@ -1,0 +1,4 @@
+import { Text } from 'react-native-paper';
+import { mountInShell } from './mountInShell';
+
+mountInShell(() => <Text aria-label="Ready">Ready</Text>);
