@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize, retry } from 'es-toolkit';
 import { deleteApp } from 'firebase-admin/app';
 import type { Query } from 'firebase-admin/firestore';
 import { callPath } from '../../domain/calls/path';
@@ -72,16 +72,18 @@ export function createRemoteDriver(): RemoteDriver {
       }
       return result;
     },
-    async settle() {
-      const { default: waitFor } = await import('p-wait-for');
-      // Jobs first: a job adds to the outbox before it ends.
-      await waitFor(async () => (await isEmpty(jobs)) && isEmpty(untried), {
-        timeout: {
-          milliseconds: 60_000,
-          message: 'The triggers left a job or an outbox entry undone.',
+    settle: () =>
+      retry(
+        async () => {
+          // Jobs first: a job adds to the outbox before it ends.
+          if (!(await isEmpty(jobs)) || !(await isEmpty(untried))) {
+            throw new Error(
+              'The triggers left a job or an outbox entry undone.',
+            );
+          }
         },
-      });
-    },
+        { delay: 20, retries: 2000 },
+      ),
     setClock: async to => setClock(to),
     async sweep() {
       await sweep(world);

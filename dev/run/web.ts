@@ -1,4 +1,4 @@
-import waitFor from 'p-wait-for';
+import { retry } from 'es-toolkit';
 import { loopback, urlsFrom } from '../addresses';
 import { atEnd, run, SetupError } from './script';
 
@@ -23,9 +23,8 @@ export async function serveWeb(command: 'dev' | 'preview', port: number) {
     '--strictPort',
   );
   atEnd(() => server);
-  const answers = () => fetch(urlsFrom(port).app).then(Boolean, () => false);
   await Promise.race([
-    waitFor(answers),
+    retry(() => fetch(urlsFrom(port).app), { delay: 50 }),
     server.then(() =>
       Promise.reject(new SetupError('The web server stopped.')),
     ),
