@@ -15,7 +15,7 @@ const whole = (min: number, max: number) =>
 const optionsSchema = z.strictObject({
   seed: whole(0, 2 ** 31).default(1),
   ops: whole(1, 100_000).default(2500),
-  families: whole(1, 20).default(4),
+  families: whole(1, 20).optional(),
   runs: whole(1, 1000).default(1),
 });
 

@@ -41,8 +41,10 @@ async function play(home: Household, moves: Moves, count: number) {
 }
 
 async function liveThrough(run: Run, options: Options) {
-  const { ops, families = 4, pace = 8, moves = MOVES, onRound } = options;
+  const { ops, families = 3, pace = 12, moves = MOVES, onRound } = options;
   const { driver, dice } = run;
+  // Notices move no money, and would be most of the outbox.
+  delete driver.world.gateways.push;
   const dayOfYear = dice.integer({ min: 0, max: 364 });
   await driver.setClock(Date.parse(START) + dayOfYear * DAY);
   const homes: Household[] = [];
@@ -63,7 +65,7 @@ async function liveThrough(run: Run, options: Options) {
     }
     await mail.deliverWaiting();
     await fireTriggers(run);
-    const longest = run.strikes('outage of days', 2) ? 10 * DAY : 20 * HOUR;
+    const longest = run.strikes('outage of days', 2) ? 10 * DAY : 30 * HOUR;
     const pause = dice.integer({ min: 1, max: longest });
     await driver.setClock(driver.world.now() + pause);
     await runScheduler(run);
