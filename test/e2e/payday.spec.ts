@@ -52,7 +52,7 @@ test('acceptance 4: YES to the Thursday text pays 3.50, 1.40 and 2.10 on Friday'
   ]);
   await expect(child.getByText('4 days to payday')).toBeVisible();
   await openTab(parent, 'Approvals');
-  await button(parent, /Coming Fri, Jan 15.*\$7\.00 so far/).click();
+  await button(parent, /Coming Fri, Jan 15/).click();
   await expect(group(parent, 'Estimate for Fri, Jan 15 $7.00')).toBeVisible();
   await expect(group(parent, /^Maya$/)).toContainText(
     /2 chores\$2\.00Allowance\$5\.00.*Save \$3\.50Share \$1\.40Spend \$2\.10/,

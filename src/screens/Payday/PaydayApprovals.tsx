@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { unionBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { addDays } from '../../../domain/days';
-import { totalOf } from '../../../domain/payday/lines';
 import { paydaysCancelledBefore } from '../../../domain/queries/payday';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -12,26 +11,19 @@ import { useFamily } from '../../hooks/useFamily';
 import { useHeldRows } from '../../hooks/useHeldRows';
 import { useLive } from '../../hooks/useLive';
 import { PaydayCard } from './PaydayCard';
-import { useEstimate } from './useEstimate';
 import { useOpenPaydays } from './useOpenPaydays';
 
+/** It shows no total, which would read every approved chore at each visit. */
 function NextPayday() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const friday = useFamily().nextBuild;
-  const lines = useEstimate(friday).data;
   return (
     <Card variant="list">
       <ListRow
         icon="calendar-clock"
         title={t('payday.next.title', { friday })}
-        description={
-          lines &&
-          t('payday.next.soFar', {
-            totalCents: totalOf(lines),
-            thursday: addDays(friday, -1),
-          })
-        }
+        description={t('payday.next.hint', { thursday: addDays(friday, -1) })}
         onPress={() =>
           navigation.navigate('PaydayPreview', { paydayId: friday })
         }
