@@ -1,6 +1,9 @@
 import './src/i18n';
 import { useEffect, useState } from 'react';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import type { Firebase } from './src/api/firebase';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
@@ -32,7 +35,7 @@ export default function App({ platform, connect }: Props) {
   const [store] = useState(() => createStore(platform, connect));
   useEffect(() => store.dispatch(start()), [store]);
   return (
-    <SafeAreaProvider>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <PlatformContext value={platform}>
         <Provider store={store}>
           <ErrorBoundary onError={platform.reportCrash}>

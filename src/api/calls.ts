@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit';
 import { httpsCallable, type FunctionsError } from 'firebase/functions';
 import type { CallInput, CallName, CallResult } from '../../domain/calls';
 import { callPath } from '../../domain/calls/path';
@@ -17,6 +18,8 @@ export async function call<N extends CallName>(
     callPath(name),
     { timeout: TIMEOUT_MS },
   );
+  // What the tap changed is drawn before the work of sending begins.
+  await delay(0);
   try {
     // If it cannot renew the token, the SDK calls without one, which the server reads as signed out.
     await auth.authStateReady();

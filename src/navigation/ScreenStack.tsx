@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import ChildHomeScreen from '../screens/Home/ChildHomeScreen';
 import { lazyScreen } from './lazyScreen';
 import type { Audience } from './route';
 import { routes } from './routes';
@@ -14,7 +15,8 @@ const FIRST_SCREEN = {
 const screens = Object.entries(routes).map(([name, route]) => ({
   name,
   audiences: route.for,
-  component: lazyScreen(route.load),
+  // A child's balances are in a launch's first frame. All else loads on first use.
+  component: name === 'ChildHome' ? ChildHomeScreen : lazyScreen(route.load),
 }));
 
 /** Holds only the audience's own screens, so a child has no way to a parent's. */

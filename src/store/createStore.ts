@@ -1,5 +1,5 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
-import type { Api } from '../api/api';
+import { delay, once } from 'es-toolkit';
 import type { Firebase } from '../api/firebase';
 import type { Platform } from '../services/platform';
 import { keepAsOfCurrent } from './asOf';
@@ -15,14 +15,18 @@ export function createStore(
   platform: Platform,
   connect: () => Promise<Firebase>,
 ) {
-  let api: Promise<Api> | undefined;
   const services: Services = {
     platform,
     subscriptions: new Map(),
-    api: () =>
-      (api ??= Promise.all([import('../api/openApi'), connect()]).then(
-        ([{ openApi }, firebase]) => openApi(firebase),
-      )),
+    api: once(async () => {
+      // Loading Firebase blocks the thread, so the first screen is drawn from the cache before it.
+      await delay(0);
+      const [{ openApi }, firebase] = await Promise.all([
+        import('../api/openApi'),
+        connect(),
+      ]);
+      return openApi(firebase);
+    }),
   };
 
   const effects = createListenerMiddleware<RootState, Dispatch, Services>({

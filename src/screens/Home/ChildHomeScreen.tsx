@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { ageBandOn } from '../../../domain/chores/ageBand';
 import { Balances } from '../../components/Balances';
 import { Loaded } from '../../components/Loaded';
@@ -25,8 +26,6 @@ const PICTURES: Shortcut[] = [...MONEY, 'MyWeek', 'PaySlips'];
 function ReadersHome({ childId }: { childId: string }) {
   return (
     <>
-      <NewPaySlip childId={childId} />
-      <Balances childId={childId} />
       <Shortcuts childId={childId} screens={MONEY} />
       <BonusNotes childId={childId} />
       <TodayChores childId={childId} />
@@ -44,8 +43,6 @@ function ReadersHome({ childId }: { childId: string }) {
 function PictureHome({ childId }: { childId: string }) {
   return (
     <>
-      <NewPaySlip childId={childId} />
-      <Balances childId={childId} pictures />
       <TodayChores childId={childId} pictures />
       <Sleeps childId={childId} />
       <BonusNotes childId={childId} />
@@ -61,6 +58,8 @@ export default function ChildHomeScreen() {
   const today = useToday();
   const young = child.data && ageBandOn(child.data.birthDate, today) === '5-7';
   const Home = young ? PictureHome : ReadersHome;
+  // The balances do not wait for the rest of the screen to be built.
+  const whole = useDeferredValue(true, false);
   useNoticePermission();
   return (
     <Screen
@@ -68,7 +67,15 @@ export default function ChildHomeScreen() {
       title={child.data?.displayName ?? ''}
       actions={<SwitchChildButton />}
     >
-      <Loaded live={child}>{() => <Home childId={childId} />}</Loaded>
+      <Loaded live={child}>
+        {() => (
+          <>
+            <NewPaySlip childId={childId} />
+            <Balances childId={childId} pictures={Boolean(young)} />
+            {whole && <Home childId={childId} />}
+          </>
+        )}
+      </Loaded>
     </Screen>
   );
 }
