@@ -1,3 +1,4 @@
+import { Dimensions } from 'react-native';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { routes } from '../../src/navigation/routes';
 
@@ -6,6 +7,7 @@ declare global {
   interface Window {
     fetchScreens(): Promise<void>;
     navigationRef: typeof navigationRef;
+    reportFontScale(fontScale: number): void;
   }
 }
 
@@ -23,5 +25,12 @@ async function fetchScreens() {
   ]);
 }
 
+/** A browser has no text size setting. The app is told of this one from the next resize on. */
+function reportFontScale(fontScale: number) {
+  Dimensions.addEventListener('change', sizes => {
+    sizes.window.fontScale = fontScale;
+  });
+}
+
 setTimeout(fetchScreens, LAUNCH_MS);
-Object.assign(window, { fetchScreens, navigationRef });
+Object.assign(window, { fetchScreens, navigationRef, reportFontScale });

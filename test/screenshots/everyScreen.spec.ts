@@ -3,7 +3,13 @@ import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { projectId } from '../../dev/addresses';
 import { updateChild } from '../../dev/driver/family';
 import { inBothThemes, test } from '../e2e/support';
-import { everyScreen, tokenOf, unfold } from '../e2e/support/everyScreen';
+import {
+  choresShown,
+  everyScreen,
+  firstScreen,
+  tokenOf,
+  unfold,
+} from '../e2e/support/everyScreen';
 import { fixture, loadFixture } from '../support/fixture';
 
 const { owner, youngest, middle, eldest, neighbour, neighbourChild } =
@@ -49,7 +55,13 @@ const STATES = {
       child: [neighbourChild, neighbourChild],
     },
   },
-  offline: { people: FAMILY, before: page => page.context().setOffline(true) },
+  offline: {
+    people: FAMILY,
+    async before(page) {
+      await choresShown(page);
+      await page.context().setOffline(true);
+    },
+  },
   error: {
     people: FAMILY,
     async before(page) {
@@ -68,7 +80,9 @@ const STATES = {
   large: {
     people: EVERYONE,
     widths: [390],
-    async before(_, driver, childId) {
+    async before(page, driver, childId) {
+      await page.evaluate(() => window.reportFontScale(2));
+      await page.setViewportSize({ width: 390, height: 800 });
       const family = {
         familyId: owner.familyId,
         owner: { token: await tokenOf(driver, owner) },
@@ -92,7 +106,7 @@ for (const [
       const page = await openDevice('phone', {
         token: await tokenOf(driver, session),
       });
-      await page.getByRole('button').nth(1).waitFor();
+      await firstScreen(page, session);
       await before?.(page, driver, child.userId);
 
       for await (const screen of everyScreen(

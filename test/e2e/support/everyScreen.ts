@@ -8,6 +8,19 @@ import { issueToken } from '../../../functions/src/signIn/sessions';
 export const tokenOf = async ({ world }: Driver, session?: Session) =>
   session && (await issueToken(world, session)).token;
 
+/** Welcome shows until the sign-in is through, and it ignores a signed-in person's routes. */
+export const firstScreen = (page: Page, session?: Session) =>
+  page
+    .getByText(session ? /^Good (morning|afternoon|evening)/ : "I'm a parent")
+    .waitFor();
+
+/** The count of chores done is the last thing that a home screen loads. */
+export const choresShown = (page: Page) =>
+  page
+    .getByText(/of \d+ (chores )?done/)
+    .first()
+    .waitFor();
+
 /** Opens each of a person's screens in turn, about one child, and gives its name. */
 export async function* everyScreen(
   page: Page,
@@ -15,6 +28,7 @@ export async function* everyScreen(
   childId: string,
   only = /./,
 ) {
+  await firstScreen(page, session);
   for (const visit of visitsOf(
     session?.role ?? 'guest',
     childId,
