@@ -18,6 +18,8 @@ export interface ButtonProps {
   compact?: boolean;
   /** Shares a Row's width with its neighbours. */
   grow?: boolean;
+  /** A compact quiet button's words line up with its neighbours, and its target spills over. */
+  flush?: boolean;
   busy?: boolean;
   disabled?: boolean;
   /** Disables the button, and says why beneath it. */
@@ -54,6 +56,7 @@ export function Button({
   icon,
   compact,
   grow,
+  flush,
   busy,
   disabled,
   disabledReason,
@@ -66,13 +69,18 @@ export function Button({
     disabled: unusable,
   });
   return (
-    <View style={[styles.frame, grow && styles.grow]}>
+    <View style={[styles.frame, grow && styles.grow, flush && styles.flush]}>
       <Touchable
         aria-label={accessibilityLabel}
         aria-busy={busy}
         disabled={unusable || busy}
         onPress={onPress}
-        style={[styles.button, !compact && styles.roomy, { backgroundColor }]}
+        style={[
+          styles.button,
+          variant !== 'quiet' && styles.filled,
+          !compact && styles.roomy,
+          { backgroundColor },
+        ]}
       >
         {busy ? (
           <ActivityIndicator aria-hidden color={color} />
@@ -99,6 +107,7 @@ export function Button({
 const styles = StyleSheet.create({
   frame: { gap: space.xs, maxWidth: '100%' },
   grow: { flexGrow: 1, flexShrink: 1 },
+  flush: { margin: -space.md },
   button: {
     ...centered,
     flexDirection: 'row',
@@ -107,6 +116,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radius.md,
   },
+  filled: { paddingHorizontal: space.lg },
   roomy: {
     minHeight: 52,
     paddingHorizontal: space.xl,

@@ -14,6 +14,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../theme/makeStyles';
 import { contentColumn, space } from '../theme/scales';
+import { LoadProblems } from './LoadProblems';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { TAB_ACTION_RISE } from './TabBar';
 
@@ -56,6 +57,7 @@ export function Screen({
     paddingRight: insets.right,
     paddingBottom: aboveTabs ? 0 : insets.bottom,
   };
+  const body = <LoadProblems>{children}</LoadProblems>;
   return (
     <View role="main" style={[styles.screen, safeArea]}>
       {backdrop}
@@ -68,10 +70,10 @@ export function Screen({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
-            {children}
+            {body}
           </ScrollView>
         ) : (
-          <View style={styles.fill}>{children}</View>
+          <View style={styles.fill}>{body}</View>
         )}
         {footer ? (
           <View style={[styles.footer, aboveTabs && styles.footerAboveTabs]}>

@@ -1,6 +1,4 @@
-import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { space } from '../theme/scales';
+import { createContext, type PropsWithChildren } from 'react';
 import { Button, type ButtonProps } from './Button';
 import { Row } from './Row';
 import { Stack } from './Stack';
@@ -12,6 +10,9 @@ type Props = PropsWithChildren<{
   action?: ButtonProps;
 }>;
 
+/** True where showing nothing would leave a heading bare. */
+export const UnderHeading = createContext(false);
+
 export function Section({ title, hint, action, children }: Props) {
   return (
     <Stack>
@@ -20,11 +21,7 @@ export function Section({ title, hint, action, children }: Props) {
           <Text variant="heading" role="heading" aria-level={2}>
             {title}
           </Text>
-          {action && (
-            <View style={styles.action}>
-              <Button variant="quiet" compact {...action} />
-            </View>
-          )}
+          {action && <Button variant="quiet" compact flush {...action} />}
         </Row>
         {hint ? (
           <Text variant="small" muted>
@@ -32,12 +29,7 @@ export function Section({ title, hint, action, children }: Props) {
           </Text>
         ) : null}
       </Stack>
-      {children}
+      <UnderHeading value>{children}</UnderHeading>
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  // The button keeps its full target without making the heading taller.
-  action: { margin: -space.md },
-});

@@ -13,6 +13,7 @@ import { useModalTurn } from '../hooks/useModalTurn';
 import { makeStyles } from '../theme/makeStyles';
 import { contentColumn, radius, space } from '../theme/scales';
 import { IconButton } from './IconButton';
+import { LoadProblems } from './LoadProblems';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
@@ -79,7 +80,7 @@ function OpenSheet({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
-            {children}
+            <LoadProblems>{children}</LoadProblems>
           </ScrollView>
           {footer ? (
             <Stack gap="sm" style={styles.footer}>

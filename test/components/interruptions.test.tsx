@@ -18,6 +18,9 @@ import { Button } from '../../src/components/Button';
 import { ConfirmCall } from '../../src/components/ConfirmCall';
 import { DiscardGuard } from '../../src/components/form/DiscardGuard';
 import { TextField } from '../../src/components/form/TextField';
+import { Loaded } from '../../src/components/Loaded';
+import { Screen } from '../../src/components/Screen';
+import { Section } from '../../src/components/Section';
 import { Sheet } from '../../src/components/Sheet';
 import { ToastProvider } from '../../src/components/Toast';
 import { useCall } from '../../src/hooks/useCall';
@@ -187,4 +190,25 @@ test('a repeated tap joins its call, and a change of mind follows it', async () 
   expect(calls).toHaveLength(1);
   await calls[0].answer({ ok: true });
   expect(calls.map(({ input }) => input.frozen)).toEqual([false, true]);
+});
+
+test('parts that fail to load share one notice, which tries them all again', async () => {
+  const parts = [true, true, false].map(failed => ({
+    data: [],
+    failed,
+    retry: jest.fn(),
+  }));
+  await show(() => (
+    <Screen>
+      {parts.map((live, index) => (
+        <Section key={index} title="Part">
+          <Loaded live={live} />
+        </Section>
+      ))}
+    </Screen>
+  ));
+  expect(screen.getAllByText("This didn't load")).toHaveLength(1);
+  expect(screen.getAllByText('Not loaded yet.')).toHaveLength(1);
+  await press('Try again');
+  expect(parts.map(({ retry }) => retry.mock.calls.length)).toEqual([1, 1, 0]);
 });
