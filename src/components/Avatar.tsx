@@ -3,23 +3,35 @@ import { pickFor } from '../theme/pickFor';
 import { circle } from '../theme/scales';
 import type { Tone } from '../theme/tones';
 import { useAppTheme } from '../theme/useAppTheme';
+import { useLargeText } from '../theme/useLargeText';
 import { Text } from './Text';
 
-/** A person's colour, the same on every screen and device. */
-export const personTone = (id: string) =>
-  pickFor<Tone>(id, ['indigo', 'emerald', 'amber', 'cyan', 'primary']);
+export const AVATAR_TONES = [
+  'indigo',
+  'emerald',
+  'amber',
+  'cyan',
+  'primary',
+] as const;
 
-interface Props {
+export interface AvatarProps {
   id: string;
   name: string;
   size?: number;
+  /** By default it follows from the id, so it is the same on every screen and device. */
+  tone?: Tone;
 }
 
-/** Decorative: the name belongs beside it. */
-export function Avatar({ id, name, size = 44 }: Props) {
-  const { fill, onFill } = useAppTheme().tones[personTone(id)];
+/** Decorative: the name belongs beside it, and gets its room in large text. */
+export function Avatar({
+  id,
+  name,
+  size = 44,
+  tone = pickFor(id, AVATAR_TONES),
+}: AvatarProps) {
+  const { fill, onFill } = useAppTheme().tones[tone];
   const [initial] = Array.from(name.trim().normalize().toUpperCase());
-  return (
+  return useLargeText() ? null : (
     <View aria-hidden style={[circle(size), { backgroundColor: fill }]}>
       <Text
         variant="title"

@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
+import { space } from '../theme/scales';
 import { Chip, type ChipProps } from './Chip';
 import { Row } from './Row';
 
@@ -61,6 +62,7 @@ export function ChipGroup<Value extends OptionValue>(props: Props<Value>) {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.strip}
+      contentContainerStyle={styles.gutters}
     >
       {chips}
     </ScrollView>
@@ -69,4 +71,8 @@ export function ChipGroup<Value extends OptionValue>(props: Props<Value>) {
   );
 }
 
-const styles = StyleSheet.create({ strip: { flexGrow: 0, flexShrink: 0 } });
+const styles = StyleSheet.create({
+  // Chips slide out to the screen's edges.
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
+  gutters: { paddingHorizontal: space.lg },
+});

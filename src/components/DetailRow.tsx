@@ -14,7 +14,7 @@ interface Props {
 
 export function DetailRow({ label, value, total }: Props) {
   return (
-    <Row accessible wrap gap="xxs" justify="space-between">
+    <Row accessible wrap gap="xxs" justify="flex-end">
       <Text
         variant={total ? 'strong' : 'body'}
         muted={!total}
@@ -31,4 +31,6 @@ export function DetailRow({ label, value, total }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ label: { paddingRight: space.md } });
+const styles = StyleSheet.create({
+  label: { flexGrow: 1, paddingRight: space.md },
+});

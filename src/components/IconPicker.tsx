@@ -1,5 +1,6 @@
+import { useState } from 'react';
 import { makeStyles } from '../theme/makeStyles';
-import { centered, radius } from '../theme/scales';
+import { centered, radius, space, TOUCH_TARGET } from '../theme/scales';
 import { useAppTheme } from '../theme/useAppTheme';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
@@ -13,6 +14,13 @@ interface Props<Name extends IconName> {
   onChange(value: Name): void;
 }
 
+/** As many tiles as fit share the width, so the grid ends where the fields do. */
+function tileWidth(rowWidth: number) {
+  const room = rowWidth + space.sm;
+  const across = Math.max(1, Math.floor(room / (TOUCH_TARGET + space.sm)));
+  return Math.floor(room / across) - space.sm;
+}
+
 export function IconPicker<Name extends IconName>({
   label,
   options,
@@ -21,8 +29,16 @@ export function IconPicker<Name extends IconName>({
 }: Props<Name>) {
   const styles = useStyles();
   const { tones } = useAppTheme();
+  const [rowWidth, setRowWidth] = useState(0);
+  const width = tileWidth(rowWidth);
   return (
-    <Row role="radiogroup" aria-label={label} gap="sm" wrap>
+    <Row
+      role="radiogroup"
+      aria-label={label}
+      gap="sm"
+      wrap
+      onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)}
+    >
       {options.map(option => {
         const chosen = option.value === value;
         return (
@@ -32,7 +48,7 @@ export function IconPicker<Name extends IconName>({
             aria-label={option.label}
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.tile, chosen && styles.chosen]}
+            style={[styles.tile, { width }, chosen && styles.chosen]}
           >
             <Icon
               name={option.value}

@@ -1,4 +1,5 @@
 import type { Tone } from '../theme/tones';
+import { useLargeText } from '../theme/useLargeText';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Row } from './Row';
@@ -14,7 +15,7 @@ export interface IntroProps {
 export function Intro({ icon, text, tone }: IntroProps) {
   return (
     <Row gap="lg">
-      <IconBadge icon={icon} tone={tone} size={60} />
+      {!useLargeText() && <IconBadge icon={icon} tone={tone} size={60} />}
       <Text muted>{text}</Text>
     </Row>
   );

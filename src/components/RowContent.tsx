@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../theme/scales';
 import type { Tone } from '../theme/tones';
+import { useLargeText } from '../theme/useLargeText';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Row } from './Row';
@@ -18,9 +19,6 @@ export interface RowContentProps extends PropsWithChildren {
   trailing?: ReactNode;
 }
 
-/** Past this text size the words get the row's whole width. */
-const LARGE_TEXT = 1.4;
-
 /** The inside of every kind of row. Children go under the description, and `end` after all else. */
 export function RowContent({
   title,
@@ -33,7 +31,7 @@ export function RowContent({
   dense,
   children,
 }: RowContentProps & { end?: ReactNode; dense?: boolean }) {
-  const crowded = useWindowDimensions().fontScale > LARGE_TEXT;
+  const crowded = useLargeText();
   return (
     <Row style={[styles.row, !dense && styles.padded]}>
       {leading ??

@@ -29,7 +29,7 @@ export function AmountField<Values extends FieldValues, Output>({
         inputMode="decimal"
         placeholder={plainAmount(0)}
         autoComplete="off"
-        style={styles.amount}
+        style={[styles.amount, Boolean(field.value) && styles.typed]}
         {...text}
       />
       {quickPicks && (
@@ -50,5 +50,7 @@ export function AmountField<Values extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
-  amount: { fontSize: typeScale.title.fontSize, fontWeight: '700' },
+  amount: { fontSize: typeScale.title.fontSize },
+  // The placeholder stays light, or it would pass for an amount.
+  typed: { fontWeight: '700' },
 });

@@ -8,6 +8,7 @@ import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
+import { TitleLine } from '../../components/TitleLine';
 import { space } from '../../theme/scales';
 import { choreStory } from './choreStory';
 import { transactionStory } from './transactionStory';
@@ -33,10 +34,9 @@ export function EventSummary({ event, whose, when }: EventSummaryProps) {
     <Row align="flex-start" style={styles.row}>
       <IconBadge icon={icon} tone={tone} />
       <Stack grow gap="xxs">
-        <Row align="flex-start" justify="space-between" gap="sm">
-          <Text variant="strong">{title}</Text>
+        <TitleLine title={title}>
           {amount.cents !== 0 && <Amount {...amount} />}
-        </Row>
+        </TitleLine>
         <Text variant="caption" muted>
           {compact(facts).join(' · ')}
         </Text>

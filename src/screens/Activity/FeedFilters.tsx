@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
   filters: {
     ...contentColumn,
     paddingHorizontal: space.lg,
-    paddingTop: space.md,
+    paddingTop: space.lg,
     paddingBottom: space.sm,
   },
 });

@@ -9,11 +9,11 @@ import { Card } from '../../components/Card';
 import { ConfirmCall } from '../../components/ConfirmCall';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { Intro } from '../../components/Intro';
 import { ListRow } from '../../components/ListRow';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Tag } from '../../components/Tag';
-import { Text } from '../../components/Text';
 import { useToday } from '../../hooks/useClock';
 import { useChildren } from '../../hooks/useFamily';
 import { useLive } from '../../hooks/useLive';
@@ -94,7 +94,7 @@ export default function AwayDaysScreen({
             />
           ) : (
             <>
-              <Text muted>{hint}</Text>
+              <Intro icon="bag-suitcase" tone="cyan" text={hint} />
               <Card variant="list">
                 {sortBy(all, ['firstDay']).map(spell => (
                   <SpellRow key={spell.id} spell={spell} />

@@ -3,9 +3,9 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { valueOf } from '../../../domain/chores/tally';
 import type { ChoreInstance } from '../../../domain/records/chores';
-import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { ChildAvatar } from '../../components/ChildAvatar';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { Loaded } from '../../components/Loaded';
 import { RowContent } from '../../components/RowContent';
@@ -61,7 +61,7 @@ export function ChoreApprovals() {
           <Card key={id} variant="list" accessibilityLabel={name}>
             <RowContent
               title={name}
-              leading={<Avatar id={id} name={name} size={38} />}
+              leading={<ChildAvatar id={id} name={name} size={38} />}
             />
             {theirs.map(instance => (
               <ApprovalRow

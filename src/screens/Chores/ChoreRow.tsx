@@ -9,6 +9,7 @@ import { RoundCheck } from '../../components/RoundCheck';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { TitleLine } from '../../components/TitleLine';
 import type { ShownInstance } from '../../store/withTicks';
 import { space } from '../../theme/scales';
 import { pictureOf } from './choreIcons';
@@ -44,10 +45,9 @@ export const ChoreRow = memo(({ instance, onNote }: TodayChoreProps) => {
           )}
         </Row>
         <Stack grow gap="xxs" style={styles.words}>
-          <Row gap="sm" align="flex-start" justify="space-between">
-            <Text variant="strong">{title}</Text>
+          <TitleLine title={title}>
             {valueCents > 0 && <Amount cents={valueCents} />}
-          </Row>
+          </TitleLine>
           <ChoreState instance={instance} />
           {status === 'rejected' && (
             <Text variant="caption" muted>

@@ -13,6 +13,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { makeStyles } from '../../theme/makeStyles';
 import { radius, space, TOUCH_TARGET } from '../../theme/scales';
+import { useLargeText } from '../../theme/useLargeText';
 import { pictureOf } from './choreIcons';
 import type { TodayChoreProps } from './ChoreRow';
 import { ChoreState } from './ChoreState';
@@ -33,6 +34,7 @@ export const ChoreTile = memo(({ instance, onNote }: TodayChoreProps) => {
   const styles = useStyles();
   const { tick, undo } = useTicks(instance);
   const { title, status, valueCents } = instance;
+  const largeText = useLargeText();
   const done = isDone(instance);
   const sign = SIGNS[status];
   return (
@@ -40,7 +42,7 @@ export const ChoreTile = memo(({ instance, onNote }: TodayChoreProps) => {
       variant={done ? 'tinted' : 'plain'}
       tone="emerald"
       accessibilityLabel={title}
-      style={styles.tile}
+      style={[styles.tile, !largeText && styles.half]}
     >
       <Touchable
         role="checkbox"
@@ -93,12 +95,13 @@ export const ChoreTile = memo(({ instance, onNote }: TodayChoreProps) => {
 
 const useStyles = makeStyles(({ colors }) => ({
   tile: {
-    width: '47.5%',
+    width: '100%',
     gap: 0,
     padding: space.sm,
     paddingBottom: 0,
     borderRadius: radius.xl,
   },
+  half: { width: '47.5%' },
   face: { alignItems: 'center', gap: space.sm, paddingTop: space.sm },
   corner: {
     position: 'absolute',

@@ -6,6 +6,7 @@ import type { Child } from '../../../domain/records/family';
 import { Button } from '../../components/Button';
 import { ChildPicker } from '../../components/ChildPicker';
 import { EmptyState } from '../../components/EmptyState';
+import { HeaderButton } from '../../components/HeaderButton';
 import { IconButton } from '../../components/IconButton';
 import { Loaded } from '../../components/Loaded';
 import { NoChildren } from '../../components/NoChildren';
@@ -86,9 +87,7 @@ export default function ChoresScreen({
         label={t('chores.away.title')}
         onPress={() => navigation.navigate('AwayDays', params)}
       />
-      <Button
-        compact
-        variant="quiet"
+      <HeaderButton
         icon="plus"
         label={t('chores.form.new')}
         onPress={() => navigation.navigate('ChoreForm', params)}

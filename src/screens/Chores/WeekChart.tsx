@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { dueInWeek } from '../../../domain/chores/tally';
 import { addDays, daysOfWeek, weekEndingOf } from '../../../domain/days';
 import { Card } from '../../components/Card';
@@ -16,16 +16,20 @@ import { useChartInstances } from '../../hooks/useChartInstances';
 import { useToday } from '../../hooks/useClock';
 import { useIsParent } from '../../hooks/useSession';
 import { formatWeekRange } from '../../i18n/dates';
-import { space } from '../../theme/scales';
+import { space, TOUCH_TARGET } from '../../theme/scales';
 import { InstanceSheet } from './InstanceSheet';
 import { useDecisions } from './useDecisions';
 import { WeekGrid } from './WeekGrid';
+
+/** Narrower than this, the seven days need the screen's gutters too. */
+const ROOMY_WIDTH = 7 * TOUCH_TARGET + 2 * (space.lg + 1);
 
 /** A child's chores by day, this week or last. A parent decides any of them from here. */
 export function WeekChart({ childId }: { childId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isParent = useIsParent();
+  const narrow = useWindowDimensions().width < ROOMY_WIDTH;
   const chart = useChartInstances(childId);
   const { decide, error } = useDecisions();
   const [week, setWeek] = useState<'this' | 'last'>('this');
@@ -47,7 +51,7 @@ export function WeekChart({ childId }: { childId: string }) {
     />
   );
   const card = (
-    <Card style={styles.card}>
+    <Card style={[styles.card, narrow && styles.edgeToEdge]}>
       <Row justify="space-between">
         {turnTo('last')}
         <Text variant="strong">{formatWeekRange(friday)}</Text>
@@ -64,6 +68,11 @@ export function WeekChart({ childId }: { childId: string }) {
         <EmptyState
           icon="calendar-blank-outline"
           title={t(`chores.week.empty.${week}`)}
+          hint={
+            !isParent && week === 'this'
+              ? t('chores.week.empty.hint')
+              : undefined
+          }
           action={isParent && week === 'this' ? assign : undefined}
         />
       )}
@@ -88,5 +97,11 @@ export function WeekChart({ childId }: { childId: string }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.xs, paddingTop: space.xs, paddingHorizontal: space.sm },
+  card: { gap: space.xs, paddingTop: space.xs, paddingHorizontal: 0 },
+  edgeToEdge: {
+    marginHorizontal: -space.lg,
+    borderRadius: 0,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+  },
 });

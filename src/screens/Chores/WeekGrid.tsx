@@ -125,6 +125,6 @@ const useStyles = makeStyles(({ colors, tones }) => ({
   days: { marginBottom: space.sm },
   column: { ...centered, flex: 1, minWidth: 0, paddingVertical: space.xs },
   today: { borderRadius: radius.md, backgroundColor: tones.primary.tint },
-  line: { paddingHorizontal: space.sm, paddingTop: space.md },
+  line: { paddingHorizontal: space.lg, paddingTop: space.md },
   dot: { ...circle(4), backgroundColor: colors.outlineVariant },
 }));

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { familyCalls } from '../../../domain/calls/family';
 import type { Child } from '../../../domain/records/family';
-import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
+import { ChildAvatar } from '../../components/ChildAvatar';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { PinField } from '../../components/form/PinField';
 import { ListRow } from '../../components/ListRow';
@@ -67,7 +67,7 @@ export function ChildPins() {
           <ListRow
             key={child.id}
             leading={
-              <Avatar id={child.id} name={child.displayName} size={48} />
+              <ChildAvatar id={child.id} name={child.displayName} size={48} />
             }
             title={t('devices.pins.reset', { name: child.displayName })}
             onPress={() => setChosen(child)}

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Child } from '../../../domain/records/family';
-import { Avatar, personTone } from '../../components/Avatar';
 import { Card } from '../../components/Card';
+import { ChildAvatar, useChildTone } from '../../components/ChildAvatar';
 import { Icon } from '../../components/Icon';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Row';
@@ -16,7 +16,7 @@ export function ChildCard({ child: { id, displayName } }: { child: Child }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const week = useWeekTally(id).data;
-  const tone = personTone(id);
+  const tone = useChildTone(id);
   return (
     <Card
       variant="edged"
@@ -24,9 +24,11 @@ export function ChildCard({ child: { id, displayName } }: { child: Child }) {
       onPress={() => navigation.navigate('ChildDetail', { childId: id })}
     >
       <Row>
-        <Avatar id={id} name={displayName} size={60} />
+        <ChildAvatar id={id} name={displayName} size={60} />
         <Stack grow gap="xxs">
-          <Text variant="title">{displayName}</Text>
+          <Text variant="title" numberOfLines={1}>
+            {displayName}
+          </Text>
           {week && (
             <Row wrap gap="sm">
               <Text variant="small" muted>

@@ -1,6 +1,6 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
 import { IconBadge } from '../../components/IconBadge';
@@ -11,6 +11,7 @@ import { useOnline } from '../../hooks/useOnline';
 import type { RootParams } from '../../navigation/types';
 import { radius, space } from '../../theme/scales';
 import type { Tone } from '../../theme/tones';
+import { useLargeText } from '../../theme/useLargeText';
 
 interface Look {
   icon: IconName;
@@ -43,14 +44,12 @@ interface Props {
   large?: boolean;
 }
 
-const LARGE_TEXT = 1.3;
-
 /** A grid of ways to one child's screens. */
 export function Shortcuts({ childId, screens, large }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const online = useOnline();
-  const crowded = useWindowDimensions().fontScale > LARGE_TEXT;
+  const crowded = useLargeText();
   const isOff = ({ movesMoney }: Look) => Boolean(movesMoney) && !online;
   return (
     <Card style={styles.card}>

@@ -8,6 +8,7 @@ import { HeroBalance } from '../../components/HeroBalance';
 import { MoneyButton } from '../../components/MoneyButton';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { Stack } from '../../components/Stack';
 import { useAnswer } from '../../hooks/useAnswer';
 import { useChildName } from '../../hooks/useFamily';
 import { useLive } from '../../hooks/useLive';
@@ -51,12 +52,13 @@ export default function StockScreen({ route }: ScreenProps<'Stock'>) {
         {() =>
           quote ? (
             <>
-              <HeroBalance
-                label={t('spend.invest.price', { symbol })}
-                cents={quote.priceCents}
-              >
+              <Stack gap="sm">
+                <HeroBalance
+                  label={t('spend.invest.price', { symbol })}
+                  cents={quote.priceCents}
+                />
                 <PriceNotice quote={quote} />
-              </HeroBalance>
+              </Stack>
               <PriceChart quote={quote} />
             </>
           ) : (

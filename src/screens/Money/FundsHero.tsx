@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '../../components/Button';
 import { HeroBalance } from '../../components/HeroBalance';
 import { Loaded } from '../../components/Loaded';
-import { Stack } from '../../components/Stack';
+import { Row } from '../../components/Row';
 import { useFunds } from '../../hooks/useBalances';
 
 interface Props {
@@ -16,16 +16,23 @@ export function FundsHero({ hint, action }: Props) {
   return (
     <Loaded live={useFunds()} rows={1}>
       {({ balanceCents }) => (
-        <Stack gap="sm">
-          <HeroBalance
-            label={t('money.familyBalance')}
-            cents={balanceCents}
-            hint={hint}
-          />
+        <HeroBalance
+          label={t('money.familyBalance')}
+          cents={balanceCents}
+          hint={hint}
+        >
           {balanceCents > 0 && (
-            <Button compact variant="secondary" icon="bank-minus" {...action} />
+            <Row>
+              <Button
+                compact
+                flush
+                variant="quiet"
+                icon="bank-minus"
+                {...action}
+              />
+            </Row>
           )}
-        </Stack>
+        </HeroBalance>
       )}
     </Loaded>
   );

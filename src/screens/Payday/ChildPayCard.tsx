@@ -3,15 +3,16 @@ import { AREA_KINDS } from '../../../domain/money';
 import { valueOf } from '../../../domain/chores/tally';
 import type { PaydayLine } from '../../../domain/records/payday';
 import { Amount } from '../../components/Amount';
-import { Avatar, personTone } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { ChildAvatar, useChildTone } from '../../components/ChildAvatar';
 import { DetailRow } from '../../components/DetailRow';
 import { Divider } from '../../components/Divider';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
+import { TitleLine } from '../../components/TitleLine';
 import { useChildName } from '../../hooks/useFamily';
 import { areaLooks } from '../../theme/areas';
 
@@ -25,17 +26,19 @@ export function ChildPayCard({ line, onOpenSlip }: Props) {
   const { t } = useTranslation();
   const { childId, waiting } = line;
   const name = useChildName(childId);
+  const tone = useChildTone(childId);
   const row = (label: string, cents: number) => (
     <DetailRow label={label} value={<Amount cents={cents} />} />
   );
   return (
-    <Card variant="edged" tone={personTone(childId)} accessibilityLabel={name}>
+    <Card variant="edged" tone={tone} accessibilityLabel={name}>
       <Row>
-        <Avatar id={childId} name={name} />
+        <ChildAvatar id={childId} name={name} />
         <Stack grow>
-          <Text variant="strong">{name}</Text>
+          <TitleLine title={name}>
+            <Amount cents={line.totalCents} variant="heading" />
+          </TitleLine>
         </Stack>
-        <Amount cents={line.totalCents} variant="heading" />
       </Row>
       <Stack gap="xs">
         {row(

@@ -14,8 +14,9 @@ import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
-import { useFamily } from '../../hooks/useFamily';
+import { useChildName, useFamily } from '../../hooks/useFamily';
 import { useLive } from '../../hooks/useLive';
+import { useSession } from '../../hooks/useSession';
 import { formatDayWithYear } from '../../i18n/dates';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -73,10 +74,13 @@ function Older({ childId, before }: { childId: string; before: Day }) {
 
 export default function PaySlipsScreen({ route }: ScreenProps<'PaySlips'>) {
   const { t } = useTranslation();
+  const { childId } = route.params;
+  const { role } = useSession();
+  const name = useChildName(childId);
   const friday = useFamily().nextBuild;
   return (
-    <Screen title={t('payday.slips.title')}>
-      <Loaded live={useLive(paySlipsBefore(route.params.childId, friday))}>
+    <Screen title={t(`payday.slips.title.${role}`, { name })}>
+      <Loaded live={useLive(paySlipsBefore(childId, friday))}>
         {slips =>
           slips.length > 0 ? (
             <Page slips={slips} />

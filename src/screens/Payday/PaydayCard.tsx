@@ -31,6 +31,7 @@ export function PaydayCard(props: ComponentProps<typeof PaydayAction>) {
         <Button
           variant="quiet"
           compact
+          flush
           label={t('payday.review')}
           onPress={() =>
             navigation.navigate('PaydayPreview', { paydayId: payday.id })

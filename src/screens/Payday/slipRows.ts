@@ -9,6 +9,7 @@ import type {
 import { storedIcon, type IconName } from '../../components/Icon';
 import { formatMonthDay } from '../../i18n/dates';
 import type { Tone } from '../../theme/tones';
+import { pictureOf } from '../Chores/choreIcons';
 
 export interface SlipRow {
   id: string;
@@ -22,14 +23,14 @@ export interface SlipRow {
 type Chore = SlipChore & { rolledOver?: Rollover | null };
 
 /** The days of one chore share a row, unless its value or its reason for rolling over differs. */
-export const choreRows = (chores: Chore[], tone: Tone): SlipRow[] =>
+export const choreRows = (chores: Chore[], tone?: Tone): SlipRow[] =>
   Object.values(
     groupBy(chores, one => `${one.rolledOver} ${one.valueCents} ${one.title}`),
   ).flatMap(alike =>
     alike.slice(0, 1).map(({ id, icon, title, valueCents, rolledOver }) => ({
       id,
       icon: storedIcon(icon),
-      tone,
+      tone: tone ?? pictureOf({ icon }).tone ?? 'primary',
       title,
       description: compact([
         t('payday.slip.days', {
@@ -76,7 +77,7 @@ export function earnedRows(slip: PaydayLine): SlipRow[] {
   };
   return compact([
     allowance.cents > 0 && allowance,
-    ...choreRows(slip.chores, 'cyan'),
+    ...choreRows(slip.chores),
     ...bonuses,
     basisPoints > 0 && interest,
   ]);

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
+import { HeaderButton } from '../../components/HeaderButton';
 import { useOnline } from '../../hooks/useOnline';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useToast } from '../../hooks/useToast';
@@ -12,9 +12,7 @@ export function SwitchChildButton() {
   const toast = useToast();
   const online = useOnline();
   return (
-    <Button
-      compact
-      variant="quiet"
+    <HeaderButton
       tone={online ? 'primary' : 'neutral'}
       icon="account-switch"
       label={t('signIn.switch.label')}
