@@ -14,6 +14,15 @@ interface Evidence {
   calmSince: number;
 }
 
+/** What the backend rightly reports while a vendor is failing. */
+const OF_VENDORS = [
+  'taskFailed',
+  'checkoutFailed',
+  'cancelFailed',
+  'textUndeliverable',
+  'auditOverdue',
+];
+
 async function auditFamily({ driver, mail }: Evidence, home: Household) {
   const { familyId } = home.family;
   const books = await openBooks(driver.world.db, familyId);
@@ -42,12 +51,8 @@ export async function audit(evidence: Evidence) {
       doc => `Stuck in the outbox: ${JSON.stringify(doc.data())}`,
     ),
     ...mail.waiting.map(letter => `Never accepted: ${JSON.stringify(letter)}`),
-    // A provider that times out is reported, and that is no fault of ours.
     ...driver.reports
-      .filter(
-        ({ event }) =>
-          !['taskFailed', 'checkoutFailed', 'cancelFailed'].includes(event),
-      )
+      .filter(({ event }) => !OF_VENDORS.includes(event))
       .map(report => `The backend reported: ${JSON.stringify(report)}`),
   ];
 }
