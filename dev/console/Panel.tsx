@@ -1,12 +1,14 @@
 import type { PropsWithChildren } from 'react';
 
-type Props = PropsWithChildren<{ title: string; hint?: string }>;
+type Props = PropsWithChildren<{ title: string; hint: string }>;
 
 export function Panel({ title, hint, children }: Props) {
   return (
     <section className="panel" aria-label={title}>
-      <h2>{title}</h2>
-      {hint && <p className="muted">{hint}</p>}
+      <header>
+        <h2>{title}</h2>
+        <p>{hint}</p>
+      </header>
       {children}
     </section>
   );

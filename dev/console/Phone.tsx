@@ -1,9 +1,12 @@
-export function Phone({ device, title }: { device: string; title: string }) {
+import { resetPhone, type Device } from './phones';
+
+export function Phone({ device, title }: { device: Device; title: string }) {
   const address = `/?device=${device}`;
   return (
     <figure className="phone">
       <figcaption>
         <strong>{title}</strong>
+        <button onClick={() => resetPhone(device)}>Reset</button>
         <a href={address} target="_blank">
           Open in a tab
         </a>

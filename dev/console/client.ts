@@ -1,4 +1,5 @@
-import type { SignIn } from '../../domain/session';
+import type { Session } from '../../domain/session';
+import type { DemoSignIn } from '../demo/logins';
 import type { DemoPerson } from '../demo/people';
 import type { Milestone } from '../functions/milestones';
 import type { Controls } from '../standIns';
@@ -35,9 +36,12 @@ export function createConsoleClient(functionsUrl: string) {
   return {
     clockOffset: () => request<number>('clock'),
     setClock: (to: number) => request<number>('clock', { to }),
-    nextMilestone: (name: Milestone) => request<number>('milestone', { name }),
+    nextMilestone: (name: Milestone, familyId?: string) =>
+      request<number>('milestone', { name, familyId }),
+    numberOf: (session: Session) =>
+      request<string | undefined>('number', session),
     demoFamilyCode: () => request<string | undefined>('demo'),
-    demoSignIn: (who: DemoPerson) => request<SignIn>('demo', { who }),
+    demoSignIn: (who: DemoPerson) => request<DemoSignIn>('demo', { who }),
     sweep: () => request<void>('sweep', {}),
     controls: byName(standIn =>
       byName(

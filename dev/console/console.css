@@ -25,7 +25,10 @@ header {
   flex-wrap: wrap;
   align-items: baseline;
   gap: 0 12px;
-  margin-bottom: 12px;
+}
+
+main {
+  margin-top: 12px;
 }
 
 h1 {
@@ -58,7 +61,7 @@ main,
   gap: 16px;
 }
 
-@media (min-width: 1220px) {
+@media (min-width: 1110px) {
   .phones {
     position: sticky;
     top: 12px;
@@ -67,14 +70,23 @@ main,
 
 .phone figcaption {
   display: flex;
-  justify-content: space-between;
+  gap: 12px;
   padding: 0 12px 6px;
+}
+
+.phone button {
+  margin-inline-start: auto;
+  padding: 0;
+  border: 0;
+  background: none;
+  font-weight: 400;
+  text-decoration: underline;
 }
 
 .phone iframe {
   display: block;
-  width: min(383px, 100vw - 40px);
-  height: clamp(600px, 100vh - 104px, 852px);
+  width: clamp(328px, 50vw - 330px, 383px);
+  height: clamp(568px, 100vh - 104px, 852px);
   border: 4px solid #313033;
   border-radius: 24px;
 }
@@ -82,16 +94,15 @@ main,
 .panels {
   display: grid;
   flex: 1 1 360px;
-  grid-template-columns: repeat(auto-fit, minmax(min(100%, 420px), 1fr));
-  align-items: start;
-  gap: 16px;
+  max-width: 760px;
+  gap: 10px;
 }
 
 .panel {
   display: flex;
   flex-direction: column;
   gap: 8px;
-  padding: 16px;
+  padding: 12px 16px;
   border: 1px solid var(--line);
   border-radius: 16px;
   background: var(--surface);
@@ -140,6 +151,7 @@ select {
   padding: 7px 12px;
   border: 1px solid var(--line);
   border-radius: 10px;
+  background: var(--surface);
   font: inherit;
 }
 
@@ -151,6 +163,16 @@ button {
   cursor: pointer;
 }
 
+:is(li, td) button,
+button:has(small) {
+  padding: 4px 8px;
+}
+
+button small {
+  display: block;
+  font-weight: 400;
+}
+
 button:hover {
   border-color: var(--accent);
 }
@@ -158,6 +180,30 @@ button:hover {
 button:disabled {
   opacity: 0.5;
   cursor: progress;
+}
+
+[role='tablist'] {
+  display: flex;
+  flex-wrap: wrap;
+  padding-inline: 8px;
+}
+
+[role='tab'] {
+  padding-inline: 8px;
+  border-width: 0 0 3px;
+  border-radius: 0;
+  background: none;
+  color: var(--muted);
+}
+
+[role='tab'][aria-selected='true'] {
+  border-color: var(--accent);
+  color: var(--accent);
+}
+
+/* Its tab names it. */
+[role='tabpanel'] h2 {
+  display: none;
 }
 
 [role='alert'] {

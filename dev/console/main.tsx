@@ -1,14 +1,23 @@
 /// <reference types="vite/client" />
-import type { ComponentType } from 'react';
 import { createRoot } from 'react-dom/client';
-import { ClockPanel } from './ClockPanel';
+import CardTerminalPanel from './panels/CardTerminalPanel';
+import CheckoutsPanel from './panels/CheckoutsPanel';
+import ClockPanel from './panels/ClockPanel';
+import DemoFamilyPanel from './panels/DemoFamilyPanel';
+import MarketPanel from './panels/MarketPanel';
+import ProvidersPanel from './panels/ProvidersPanel';
+import TextsPanel from './panels/TextsPanel';
 import { Phone } from './Phone';
+import { Tabs } from './Tabs';
 import './console.css';
 
-const panels = import.meta.glob<ComponentType>('./panels/*.tsx', {
-  eager: true,
-  import: 'default',
-});
+const OUTSIDE_WORLD = {
+  Texts: TextsPanel,
+  Checkouts: CheckoutsPanel,
+  'Card terminal': CardTerminalPanel,
+  Market: MarketPanel,
+  Providers: ProvidersPanel,
+};
 
 createRoot(document.getElementById('console') as HTMLElement).render(
   <>
@@ -22,10 +31,9 @@ createRoot(document.getElementById('console') as HTMLElement).render(
         <Phone device="child" title="Child’s phone" />
       </div>
       <div className="panels">
+        <DemoFamilyPanel />
         <ClockPanel />
-        {Object.entries(panels).map(([path, Each]) => (
-          <Each key={path} />
-        ))}
+        <Tabs panels={OUTSIDE_WORLD} />
       </div>
     </main>
   </>,

@@ -17,7 +17,9 @@ async function doChores(driver: Driver, family: DemoFamily, daysAgo: number) {
   const today = localDay(utcOffsets, reader.now);
   const due = await reader.list(instancesBetween(today, today));
   for (const child of [family.youngest, family.middle, family.eldest]) {
-    const own = due.filter(({ childId }) => childId === child.id);
+    const own = due.filter(
+      ({ childId, status }) => childId === child.id && status === 'open',
+    );
     const done =
       daysAgo > 0
         ? own.filter(({ title }) => (title.length + daysAgo) % 11 > 0)

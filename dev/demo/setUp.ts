@@ -27,6 +27,13 @@ export async function setUpDemoFamily(driver: Driver) {
   const youngest = await add(DEMO_CHILDREN.youngest);
   const middle = await add(DEMO_CHILDREN.middle);
   const eldest = await add(DEMO_CHILDREN.eldest);
+  const all = [youngest, middle, eldest];
+  for (const { pairing } of all) {
+    await driver.call(family.owner, 'setDeviceChildren', {
+      deviceId: pairing.deviceId,
+      childIds: all.map(({ id }) => id),
+    });
+  }
   await setInterest(driver, family, middle.id, 100);
 
   const chores: [{ id: string }[], Parameters<typeof assignChore>[3]][] = [

@@ -1,5 +1,7 @@
 import express, { type ErrorRequestHandler } from 'express';
 import { onRequest } from 'firebase-functions/https';
+import { Parents } from '../../domain/records/family';
+import { Reader } from '../../functions/src/core/reader';
 import type { World } from '../../functions/src/core/world';
 import { sweep } from '../../functions/src/schedule/sweep';
 import { clockOffset, setClock } from '../clock';
@@ -25,7 +27,13 @@ export function createDevConsole(world: World, standIns: StandIns) {
     response.json({ result: clockOffset() });
   });
   routes.post('/milestone', async (request, response) => {
-    response.json({ result: await nextMilestone(world, request.body.name) });
+    const { name, familyId } = request.body;
+    response.json({ result: await nextMilestone(world, name, familyId) });
+  });
+  routes.post('/number', async (request, response) => {
+    const { familyId, userId } = request.body;
+    const parent = await new Reader(world, familyId).get(Parents, userId);
+    response.json({ result: parent?.phone });
   });
   routes.get('/demo', async (_request, response) => {
     response.json({ result: (await demoLogins(world))?.familyCode });

@@ -5,14 +5,18 @@ import type { World } from '../../functions/src/core/world';
 
 export type Milestone = keyof ReturnType<typeof paydayTimes>;
 
-/** When the newest family, which is the one being tried, next reaches this point of its week. */
-export async function nextMilestone(world: World, milestone: Milestone) {
+/** When this family, or else the newest, next reaches a point of its week. */
+export async function nextMilestone(
+  world: World,
+  milestone: Milestone,
+  familyId?: string,
+) {
   const { docs } = await world.db
     .collection(Families.name)
     .orderBy('createdAt', 'desc')
-    .limit(1)
     .get();
-  const family = docs[0]?.data() as Family | undefined;
+  const tried = docs.find(({ id }) => id === familyId) ?? docs[0];
+  const family = tried?.data() as Family | undefined;
   if (!family) {
     throw new Error('There is no family yet. Set one up in the app first.');
   }

@@ -116,11 +116,12 @@ export default function CardTerminalPanel() {
               <span className="muted">{steps.join(' → ')}</span>
             </p>
             <div className="row">
-              {sequelsOf(purchase).map(([step, sequel]) => (
-                <Action key={step} run={() => follow(purchase, step, sequel)}>
-                  {step}
-                </Action>
-              ))}
+              {!steps[0]?.startsWith('Declined') &&
+                sequelsOf(purchase).map(([step, sequel]) => (
+                  <Action key={step} run={() => follow(purchase, step, sequel)}>
+                    {step}
+                  </Action>
+                ))}
             </div>
           </li>
         ))}

@@ -1,3 +1,4 @@
+import { formatPhone } from '../../../domain/phone';
 import {
   DEMO_CHILDREN,
   DEMO_PARENTS,
@@ -6,46 +7,33 @@ import {
 import { backend } from '../../web/page';
 import { Action } from '../Action';
 import { Panel } from '../Panel';
+import { signInOnPhone } from '../phones';
 import { usePolled } from '../usePolled';
 
-const LOGINS = [
-  ...Object.entries(DEMO_PARENTS).map(([who, { displayName, phone }]) => ({
-    who,
-    displayName,
-    login: phone,
-    device: 'parent',
-  })),
-  ...Object.entries(DEMO_CHILDREN).map(([who, { displayName, age, pin }]) => ({
-    who,
-    displayName,
-    login: `age ${age}, PIN ${pin}`,
-    device: 'child',
-  })),
-];
-
-async function openOn(device: string, who: DemoPerson) {
-  const { token } = await backend.demoSignIn(who);
-  localStorage.removeItem(`${device}/session`);
-  window.open(`/?${new URLSearchParams({ device, token })}`, device);
-}
+const openAs = (who: DemoPerson) => backend.demoSignIn(who).then(signInOnPhone);
 
 export default function DemoFamilyPanel() {
-  const familyCode = usePolled(backend.demoFamilyCode);
+  const familyCode = usePolled(backend.demoFamilyCode) ?? '…';
   return (
     <Panel
       title="Demo family"
-      hint={`Family code ${
-        familyCode ?? '…'
-      }. A button signs that person in on their phone here.`}
+      hint={`Tap a name to sign in. Family code ${familyCode}.`}
     >
-      {LOGINS.map(({ who, displayName, login, device }) => (
-        <div className="row" key={who}>
-          <Action run={() => openOn(device, who as DemoPerson)}>
-            Open as {displayName}
-          </Action>
-          <span className="muted">{login}</span>
-        </div>
-      ))}
+      <div className="row">
+        {Object.entries({ ...DEMO_PARENTS, ...DEMO_CHILDREN }).map(
+          ([who, person]) => (
+            <Action key={who} run={() => openAs(who as DemoPerson)}>
+              {person.displayName}
+              {'age' in person && `, ${person.age}`}
+              <small>
+                {'pin' in person
+                  ? `PIN ${person.pin}`
+                  : formatPhone(person.phone)}
+              </small>
+            </Action>
+          ),
+        )}
+      </div>
     </Panel>
   );
 }

@@ -40,7 +40,7 @@ export default function MarketPanel() {
   const inFull = board?.fillPercent === 100;
   return (
     <Panel
-      title="Stock market"
+      title="Market"
       hint="A split is two for one, and a dividend is $1.00 a share."
     >
       {board && (

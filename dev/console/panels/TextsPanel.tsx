@@ -1,29 +1,44 @@
 import { uniq } from 'es-toolkit';
 import { useState } from 'react';
 import { formatPhone } from '../../../domain/phone';
+import { backend } from '../../web/page';
 import { Action } from '../Action';
 import { controls } from '../controls';
 import { Panel } from '../Panel';
+import { sessionOn } from '../phones';
 import { usePolled } from '../usePolled';
 import './texts.css';
 
 const QUICK_REPLIES = ['YES', 'NO', 'OK ALL', 'BALANCE', 'HELP'];
+const SIGN_IN_CODE = /^\d{6} /;
 
 const sentAt = new Intl.DateTimeFormat('en-US', {
   dateStyle: 'medium',
   timeStyle: 'short',
 });
 
+async function readParentsNumber() {
+  const session = sessionOn('parent');
+  return session && backend.numberOf(session);
+}
+
 export default function TextsPanel() {
   const latest = usePolled(() => controls.sms.latest()) ?? [];
+  const parentsNumber = usePolled(readParentsNumber);
   const [chosen, setChosen] = useState('');
   const [draft, setDraft] = useState('');
-  const phones = uniq(latest.map(text => text.phone));
-  const phone = chosen || phones[0];
+  const [newest] = latest;
+  // Every family is texted on Thursday, and YES has to come from the one being tried.
+  const followed =
+    !parentsNumber || SIGN_IN_CODE.test(newest?.body ?? '')
+      ? newest?.phone
+      : parentsNumber;
+  const phones = uniq(latest.map(text => text.phone)).sort();
+  const phone = chosen || followed;
 
   async function reply(body: string) {
     if (!phone || !body.trim()) {
-      throw new Error('Wait for a text, then type a reply to it.');
+      throw new Error('Choose a number, and type a reply.');
     }
     await controls.sms.reply(phone, body);
     setDraft('');
@@ -32,7 +47,7 @@ export default function TextsPanel() {
   return (
     <Panel
       title="Texts"
-      hint="A parent’s messages. Sign-in codes and Thursday’s question arrive here."
+      hint="Sign-in codes and Thursday’s question arrive here."
     >
       <select
         aria-label="Number"
@@ -40,9 +55,9 @@ export default function TextsPanel() {
         onChange={event => setChosen(event.target.value)}
       >
         <option value="">
-          Whoever was texted last{phones[0] && `: ${formatPhone(phones[0])}`}
+          The number in use{followed && `: ${formatPhone(followed)}`}
         </option>
-        {[...phones].sort().map(each => (
+        {phones.map(each => (
           <option key={each} value={each}>
             {formatPhone(each)}
           </option>

@@ -1,13 +1,9 @@
-.panel:has(.thread) {
-  order: -1;
-}
-
 /* Reversed, so that the newest text is at the foot and stays in view. */
 .thread {
   display: flex;
   flex-direction: column-reverse;
   gap: 6px;
-  height: 260px;
+  height: clamp(140px, 100vh - 570px, 360px);
 }
 
 .thread li {

@@ -20,7 +20,7 @@ function content({ status, amountCents, returnUrl }: Checkout) {
     : `<h1>${ENDINGS[status]}</h1>
        <p><a href="${escape(
          returnUrl,
-       )}">Return to TidyPenny</a>, or close this tab.</p>`;
+       )}" onclick="if (window.opener) window.close()">Return to TidyPenny</a>, or close this tab.</p>`;
 }
 
 export const checkoutPage = (checkout: Checkout | undefined) => `<!doctype html>
