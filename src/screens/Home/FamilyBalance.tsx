@@ -1,17 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
 import { HeroBalance } from '../../components/HeroBalance';
 import { Loaded } from '../../components/Loaded';
-import { MoneyButton } from '../../components/MoneyButton';
 import { useFunds } from '../../hooks/useBalances';
+import { useOnline } from '../../hooks/useOnline';
 import { FundingForecast } from '../Payday/FundingForecast';
 
 export function FamilyBalance() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const online = useOnline();
   const fundButton = (
-    <MoneyButton
+    <Button
+      disabled={!online}
       icon="plus"
       label={t('home.balance.fund')}
       onPress={() => navigation.navigate('Fund', {})}
@@ -24,6 +27,7 @@ export function FamilyBalance() {
           label={t('home.balance.label')}
           cents={balanceCents}
           action={fundButton}
+          hint={online ? undefined : t('common.offline.moneyDisabled')}
         >
           {owedCents > 0 && (
             <Banner
