@@ -3,7 +3,7 @@ import { SHARED_FUNCTION } from '../../domain/calls/path';
 import { urlsFrom } from '../addresses';
 import { backendBuild } from './backendBuild';
 import { startEmulators, type EmulatorOptions } from './emulators';
-import { SetupError } from './script';
+import { atEnd, SetupError } from './script';
 
 /** The emulator starts a process for each call in flight, and these two are called side by side. */
 const BUSY_FUNCTIONS = [SHARED_FUNCTION, 'devConsole'];
@@ -21,6 +21,7 @@ export async function startBackend(
   entry = 'dev/functions/index.ts',
 ) {
   const builder = await context(backendBuild(entry, 'dev/functions'));
+  atEnd(() => builder.dispose());
   await builder.rebuild().catch(() => {
     throw new SetupError('The backend does not build.');
   });

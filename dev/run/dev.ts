@@ -4,9 +4,10 @@ import { sweep } from '../../functions/src/schedule/sweep';
 import { urlsFrom } from '../addresses';
 import { demoLogins, keepLogins } from '../demo/logins';
 import { seedDemoFamily } from '../demo/seed';
-import { createRemoteDriver } from '../driver/remote';
+import { createRemoteDriver, type RemoteDriver } from '../driver/remote';
 import { poll } from '../poll';
 import { startBackend } from './backend';
+import { honourKeptSignIns } from './keptSignIns';
 import { devPort } from './prerequisites';
 import { atEnd, interrupted, script } from './script';
 import { serveWeb } from './web';
@@ -16,22 +17,34 @@ const dataFolder = '.data';
 /** The deployed scheduler runs each minute. This one hurries, since the dev clock can jump. */
 const SWEEP_PAUSE_MS = 5000;
 
+async function seedOnce(driver: RemoteDriver) {
+  if (!(await demoLogins(driver.world))) {
+    console.log('Making the demo family. Only the first start does this…');
+    // A first run that was stopped half way left half a family behind.
+    await driver.wipe();
+    const family = await seedDemoFamily(driver, Date.now());
+    await driver.setClock(Date.now());
+    await keepLogins(driver.world, family);
+  }
+}
+
 await script(async () => {
   const ctrlC = once(interrupted, 'abort');
   const port = devPort();
   await mkdir(dataFolder, { recursive: true });
   const backend = await startBackend({ port, dataFolder });
-  await backend.warmUp();
-  await backend.rebuildOnChange();
-
   const driver = createRemoteDriver();
-  if (!(await demoLogins(driver.world))) {
-    console.log('Living the demo family’s first three weeks…');
-    // A first run that was stopped half way left half a family behind.
-    await driver.wipe();
-    await keepLogins(driver.world, await seedDemoFamily(driver, Date.now()));
-  }
-  await serveWeb('dev', port);
+  await honourKeptSignIns(driver.world.auth, port);
+  console.log('Starting the functions and the web server…');
+  await Promise.race([
+    ctrlC,
+    Promise.all([
+      backend.warmUp().then(() => seedOnce(driver)),
+      serveWeb('dev', port),
+    ]),
+  ]);
+  interrupted.throwIfAborted();
+  await backend.rebuildOnChange();
   atEnd(poll(() => sweep(driver.world), SWEEP_PAUSE_MS));
 
   const { app } = urlsFrom(port);
