@@ -1,6 +1,7 @@
-import type { CollectionReference } from 'firebase-admin/firestore';
+import { omitBy } from 'es-toolkit';
 import type { CallInput } from '../../domain/calls';
 import type { SignIn } from '../../domain/session';
+import { readDocuments } from '../fixture/documents';
 import type { Driver } from './driver';
 
 /** Changes settings, and lets the scheduler act on them. */
@@ -13,19 +14,8 @@ export async function changeSettings(
   await driver.sweep();
 }
 
-/** Every document that the product has stored, by path. It asks Firestore which collections exist. */
-export async function everyDocument({ world: { db } }: Driver) {
-  const roots = (await db.listCollections()).filter(
-    ({ id }) => id !== 'standIns',
+/** Every document that the product has stored, by path. */
+export const everyDocument = async ({ world }: Driver) =>
+  omitBy(await readDocuments(world.db), (_, path) =>
+    path.startsWith('standIns'),
   );
-  const families = await db.collection('families').listDocuments();
-  const nested = await Promise.all(
-    families.map(family => family.listCollections()),
-  );
-  const read = async (collection: CollectionReference) =>
-    (await collection.get()).docs.map(
-      doc => [doc.ref.path, doc.data()] as const,
-    );
-  const entries = await Promise.all([...roots, ...nested.flat()].map(read));
-  return Object.fromEntries(entries.flat());
-}

@@ -2,6 +2,7 @@ import { activeCard, payByCard, swipe } from '../../dev/driver/card';
 import { addChild, startFamily } from '../../dev/driver/family';
 import { balancesOf, giveMoney } from '../../dev/driver/money';
 import { expect, show, snap, test } from './support';
+import { button } from './support/find';
 
 async function withSpend(driver, spend, details = {}) {
   const family = await startFamily(driver);
@@ -10,7 +11,6 @@ async function withSpend(driver, spend, details = {}) {
   return { family, child, childId: child.id };
 }
 
-const button = (page, name) => page.getByRole('button', { name });
 const purchaseAt = (page, name) => page.getByRole('group', { name });
 const face = page => page.getByRole('group', { name: /^Spend Card,/ });
 

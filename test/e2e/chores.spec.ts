@@ -2,17 +2,14 @@ import { assignChore, deleteChore, tick } from '../../dev/driver/chores';
 import { addChild, startFamily } from '../../dev/driver/family';
 import { activeChores, waitingInstances } from '../../domain/queries/chores';
 import { expect, show, snap, test } from './support';
+import { exactly, openTab } from './support/find';
 
 const NARROW = { viewport: { width: 320, height: 640 } };
 
-const button = (within, name) =>
-  within.getByRole('button', { name, exact: true });
-const check = (page, name) => page.getByRole('checkbox', { name, exact: true });
-const row = (page, name) => page.getByRole('group', { name, exact: true });
+const { button, checkbox: check, group: row } = exactly;
 const choose = (page, name) => page.getByRole('radio', { name }).click();
 const type = (page, name, text) =>
   page.getByRole('textbox', { name }).fill(text);
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 /** Taps one spot of the screen, whatever comes to be there. */
 async function tapRepeatedly(page, control, times) {

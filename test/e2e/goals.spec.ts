@@ -8,8 +8,7 @@ import {
   askToDonate,
 } from '../../dev/driver/spend';
 import { expect, show, snap, test } from './support';
-
-const button = (page, name) => page.getByRole('button', { name });
+import { button } from './support/find';
 
 async function addGoal(page, picture, amount) {
   await button(page, 'New goal').click();

@@ -4,9 +4,7 @@ import { fund, giveMoney } from '../../dev/driver/money';
 import { buildPayday, paydayOn, travelToMoment } from '../../dev/driver/payday';
 import { askToDonate } from '../../dev/driver/spend';
 import { expect, snap, test } from './support';
-
-const button = (page, name) => page.getByRole('button', { name });
-const group = (page, name) => page.getByRole('group', { name });
+import { button, group } from './support/find';
 
 test('a new family is led to a child, a chore, a device and a top-up', async ({
   driver,

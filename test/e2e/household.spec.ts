@@ -17,8 +17,8 @@ import { Families, Parents } from '../../domain/records/family';
 import { Transactions } from '../../domain/records/ledger';
 import { Preferences } from '../../domain/records/notices';
 import { expect, snap, test } from './support';
+import { button } from './support/find';
 
-const button = (page, name) => page.getByRole('button', { name });
 const goBack = page =>
   page.getByRole('button', { name: 'Back', exact: true }).click();
 

@@ -8,11 +8,10 @@ import {
 } from '../../dev/driver/money';
 import { runPayday } from '../../dev/driver/payday';
 import { expect, show, snap, test } from './support';
+import { exactly, words } from './support/find';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const balance = (page, name) => page.getByRole('group', { name, exact: true });
+const { button, group: balance } = exactly;
 const amount = page => page.getByRole('textbox', { name: 'Amount' });
-const words = (page, text) => page.getByText(text).filter({ visible: true });
 
 async function household(driver) {
   const family = await startFamily(driver);

@@ -11,6 +11,7 @@ import {
   travelToMoment,
 } from '../../dev/driver/payday';
 import { expect, show, snap, test } from './support';
+import { button, group, openTab } from './support/find';
 
 const FRIDAY = '2027-01-15';
 const LONG_NAME = 'Maximiliana Wolfeschlegelstein';
@@ -27,9 +28,6 @@ async function household(driver, funds = 50_00) {
   return { family, maya, ticked };
 }
 
-const button = (page, name) => page.getByRole('button', { name });
-const group = (page, name) => page.getByRole('group', { name });
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
 const paydayCard = page => group(page, 'Payday for Fri, Jan 15');
 
 async function expectTiles(page, save, share, spend) {

@@ -14,6 +14,7 @@ import {
 } from '../../dev/driver/spend';
 import { openRequestsOf } from '../../domain/queries/requests';
 import { expect, show, snap, test } from './support';
+import { exactly, words as text } from './support/find';
 
 const HALF_AN_HOUR_LATER = '2027-01-11T15:30:00Z';
 const SMALL_PHONE = { viewport: { width: 320, height: 640 } };
@@ -25,13 +26,7 @@ async function childWith(driver, money, details = {}) {
   return { family, child };
 }
 
-const named = role => (within, name) =>
-  within.getByRole(role, { name, exact: typeof name === 'string' });
-const [button, group, radio, tab] = ['button', 'group', 'radio', 'tab'].map(
-  named,
-);
-const text = (within, words) =>
-  within.getByText(words).filter({ visible: true });
+const { button, group, radio, tab } = exactly;
 const typeAmount = (page, amount) =>
   page.getByRole('textbox', { name: 'Amount' }).fill(amount);
 
