@@ -1,13 +1,8 @@
-import { GrpcStatus } from 'firebase-admin/firestore';
 import { collectionsWith } from '../../../domain/allCollections';
 import type { Collection } from '../../../domain/collections';
 import { BATCH } from '../../../domain/queries/household';
+import { lostRace } from '../core/lostRace';
 import type { World } from '../core/world';
-
-const CHANGED_MEANWHILE: unknown[] = [
-  GrpcStatus.FAILED_PRECONDITION,
-  GrpcStatus.NOT_FOUND,
-];
 
 async function expire(world: World, collection: Collection) {
   const { docs } = await world.db
@@ -20,7 +15,7 @@ async function expire(world: World, collection: Collection) {
     docs.map(({ ref, updateTime }) =>
       // A new code or lock may have taken the same id since it was read.
       ref.delete({ lastUpdateTime: updateTime }).catch(error => {
-        if (!CHANGED_MEANWHILE.includes(error.code)) {
+        if (!lostRace(error)) {
           throw error;
         }
       }),

@@ -1,4 +1,3 @@
-import { GrpcStatus } from 'firebase-admin/firestore';
 import type { RefusalCode } from '../../../domain/calls';
 import {
   lockedUntil,
@@ -12,6 +11,7 @@ import { SignInFailures } from '../../../domain/records/signIn';
 import { keyedHash } from '../core/hash';
 import { refuse } from '../core/refuse';
 import type { Work } from '../core/work';
+import { lostRace } from '../core/lostRace';
 import type { World } from '../core/world';
 
 /** Whose guesses are counted together. */
@@ -22,12 +22,6 @@ interface Guard {
   wrong: { code: RefusalCode; field: string };
   onLock?(until: number): Promise<void>;
 }
-
-const LOST_RACE: unknown[] = [
-  GrpcStatus.ALREADY_EXISTS,
-  GrpcStatus.FAILED_PRECONDITION,
-  GrpcStatus.NOT_FOUND,
-];
 
 const idOf = (world: World, subject: Subject) =>
   keyedHash(world, 'failures', ...subject);
@@ -49,7 +43,7 @@ async function changeCount(
   return written.then(
     () => next,
     error =>
-      LOST_RACE.includes(error.code)
+      lostRace(error)
         ? changeCount(world, subject, change)
         : Promise.reject(error),
   );

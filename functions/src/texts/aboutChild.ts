@@ -34,8 +34,6 @@ async function sick({ work, today }: Sender, { id, displayName }: Child) {
 const COMMANDS = { freeze, sick };
 type Command = keyof typeof COMMANDS;
 
-const either = new Intl.ListFormat('en', { type: 'disjunction' });
-
 /** A name that fits no child, or more than one, is asked back. */
 export async function actOnChild(
   sender: Sender,
@@ -57,6 +55,7 @@ export async function actOnChild(
   const names = (matches.length > 0 ? matches : children).map(
     child => child.displayName,
   );
+  const either = new Intl.ListFormat('en', { type: 'disjunction' });
   return `Which child: ${either.format(
     names,
   )}? Nothing has changed yet. Reply with the name.`;
