@@ -12,6 +12,13 @@ export interface Answer<Data> extends Live<Data> {
   cause?: Cause;
 }
 
+/** The last answers that are nobody's own and seldom change, so that a second visit does not wait. */
+const remembered: Partial<Record<CallName, object>> = {
+  listBrands: {},
+  listCharities: {},
+  chartStock: {},
+};
+
 /**
  * The result of a call that only reads, kept in memory for as long as the component is mounted. It
  * asks again when the input or `edition` changes and when the connection returns, and asks nothing
@@ -27,7 +34,7 @@ export function useAnswer<N extends CallName>(
   const [attempt, tryAgain] = useReducer(count => count + 1, 0);
   const [outcomes, setOutcomes] = useState<
     Record<string, Outcome<CallResult<N>> | undefined>
-  >({});
+  >({ ...remembered[name] });
   const key = JSON.stringify(input);
 
   const keep = (outcome?: Outcome<CallResult<N>>) =>
@@ -36,7 +43,12 @@ export function useAnswer<N extends CallName>(
     );
   const ask = useEffectEvent(() => {
     if (online && input) {
-      dispatch(send(name, input)).then(keep);
+      dispatch(send(name, input)).then(outcome => {
+        if (outcome.ok && name in remembered) {
+          remembered[name] = { [key]: outcome };
+        }
+        keep(outcome);
+      });
     }
   });
   useEffect(() => ask(), [key, online, attempt, edition]);
