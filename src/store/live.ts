@@ -45,11 +45,14 @@ const initialState: LiveState = {
   expectations: [],
 };
 
+/** Zod would compile a parser for each schema, which takes longer than a launch's one use of it. */
+export const READ_ONCE = { jitless: true };
+
 function soundEntries(entries: Record<string, unknown>) {
   const checked = Object.entries(entries).flatMap(([key, saved]) => {
     const rows = ALL_COLLECTIONS.find(({ name }) => name === collectionOf(key))
       ?.schema.array()
-      .safeParse(saved).data;
+      .safeParse(saved, READ_ONCE).data;
     return rows ? [[key, rows] as const] : [];
   });
   return Object.fromEntries(checked);

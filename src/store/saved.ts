@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { FORMAT_VERSION } from '../../domain/collections';
 import type { Platform } from '../services/platform';
-import { liveSchema } from './live';
+import { liveSchema, READ_ONCE } from './live';
 import { operationsSchema } from './operations';
 import { ticksSchema } from './ticks';
 
@@ -26,7 +26,9 @@ export async function readSaved<T>(
 ): Promise<T | undefined> {
   try {
     const { version, data } = JSON.parse((await storage.getItem(key)) ?? '{}');
-    return version === FORMAT_VERSION ? schema.parse(data) : undefined;
+    return version === FORMAT_VERSION
+      ? schema.parse(data, READ_ONCE)
+      : undefined;
   } catch {
     return undefined;
   }
