@@ -6,13 +6,13 @@ import { Text } from './Text';
 const MOST_SHOWN = 99;
 
 /** Sits on an icon's top right. The control around it says the count in its own label. */
-export function CountBadge({ count }: { count: number | string }) {
+export function CountBadge({ count }: { count: number }) {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.anchor}>
       <View style={styles.badge}>
         <Text variant="tag" maxFontSizeMultiplier={1.2} style={styles.count}>
-          {Number(count) > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
+          {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
         </Text>
       </View>
     </View>

@@ -33,15 +33,15 @@ export const tabIcon =
 interface TabProps {
   label: string;
   options: BottomTabNavigationOptions;
+  badge: number | undefined;
   focused: boolean;
   onPress(): void;
 }
 
-function Tab({ label, options, focused, onPress }: TabProps) {
+function Tab({ label, options, badge, focused, onPress }: TabProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const color = useAppTheme().tones[focused ? 'primary' : 'neutral'].ink;
-  const badge = options.tabBarBadge;
   return (
     <Touchable
       role="tab"
@@ -72,6 +72,8 @@ function Tab({ label, options, focused, onPress }: TabProps) {
 interface Props extends BottomTabBarProps {
   /** The raised centre button. It needs an even number of tabs. */
   action?: { label: string; onPress(): void };
+  /** By tab. As a navigator's option, a new count would render every tab's screen again. */
+  badges?: Record<string, number | undefined>;
 }
 
 export function TabBar({
@@ -80,6 +82,7 @@ export function TabBar({
   navigation,
   insets,
   action,
+  badges,
 }: Props) {
   const styles = useStyles();
   const tabs = state.routes.map(({ key, name, params }, index) => {
@@ -100,6 +103,7 @@ export function TabBar({
         key={key}
         label={options.title ?? name}
         options={options}
+        badge={badges?.[name]}
         focused={focused}
         onPress={open}
       />

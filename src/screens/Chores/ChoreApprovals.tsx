@@ -1,4 +1,3 @@
-import { delay } from 'es-toolkit';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { valueOf } from '../../../domain/chores/tally';
@@ -29,10 +28,8 @@ export function ChoreApprovals() {
   const { decide, error } = useDecisions();
   const [rejecting, setRejecting] = useState<ChoreInstance>();
   const decideInPlace: Decide = useCallback(
-    async (instances, status, reason) => {
+    (instances, status, reason) => {
       hold(...instances.map(instance => ({ ...instance, status })));
-      // The row changes first. The counts and totals on other screens can follow.
-      await delay(0);
       return decide(instances, status, reason);
     },
     [decide, hold],

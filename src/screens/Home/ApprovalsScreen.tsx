@@ -7,22 +7,26 @@ import { useOpenPaydays } from '../Payday/useOpenPaydays';
 import { RequestApprovals } from '../Requests/RequestApprovals';
 import { useWaiting } from './useWaiting';
 
-export default function ApprovalsScreen() {
+function CaughtUp() {
   const { t } = useTranslation();
   const paydays = useOpenPaydays().data;
-  const caughtUp = useWaiting()?.total === 0 && paydays?.length === 0;
+  return useWaiting()?.total === 0 && paydays?.length === 0 ? (
+    <EmptyState
+      icon="check-all"
+      tone="emerald"
+      title={t('home.approvals.emptyTitle')}
+      hint={t('home.approvals.emptyHint')}
+    />
+  ) : null;
+}
+
+export default function ApprovalsScreen() {
+  const { t } = useTranslation();
   return (
     <Screen title={t('home.tabs.approvals')}>
       <ChoreApprovals />
       <RequestApprovals />
-      {caughtUp && (
-        <EmptyState
-          icon="check-all"
-          tone="emerald"
-          title={t('home.approvals.emptyTitle')}
-          hint={t('home.approvals.emptyHint')}
-        />
-      )}
+      <CaughtUp />
       <PaydayApprovals />
     </Screen>
   );

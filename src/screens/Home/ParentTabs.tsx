@@ -20,10 +20,12 @@ const ActivityScreen = lazyScreen(() => import('../Activity/ActivityScreen'));
 function ParentTabBar(props: BottomTabBarProps) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
+  const waiting = useWaiting();
   return (
     <>
       <TabBar
         {...props}
+        badges={{ Approvals: waiting?.total }}
         action={{ label: t('home.quick.title'), onPress: () => setOpen(true) }}
       />
       <QuickActionsSheet visible={open} onClose={() => setOpen(false)} />
@@ -35,7 +37,6 @@ const tabBar = (props: BottomTabBarProps) => <ParentTabBar {...props} />;
 
 export default function ParentTabs() {
   const { t } = useTranslation();
-  const waiting = useWaiting();
   return (
     <Tabs.Navigator tabBar={tabBar} screenOptions={{ headerShown: false }}>
       <Tabs.Screen
@@ -54,7 +55,6 @@ export default function ParentTabs() {
         options={{
           title: t('home.tabs.approvals'),
           tabBarIcon: tabIcon('check-decagram'),
-          tabBarBadge: waiting?.total,
         }}
       />
       <Tabs.Screen
