@@ -10,6 +10,7 @@ import { SignInCodes } from '../../../domain/records/signIn';
 import type { Handler } from '../core/feature';
 import { holdToRate } from '../core/rateLimit';
 import { keyedHash } from '../core/hash';
+import { getRateLimitKey } from '../core/ipAddress';
 import { NO_FAMILY } from '../core/reader';
 import { needGateway } from '../core/refuse';
 import { transact, type Work } from '../core/work';
@@ -52,7 +53,7 @@ export const requestCode: Handler<'requestCode'> = {
       await Promise.all([
         holdToRate(work, DAILY, phone),
         holdToRate(work, HOURLY, phone),
-        holdToRate(work, PER_CALLER, address),
+        holdToRate(work, PER_CALLER, getRateLimitKey(address)),
       ]);
       work.put(SignInCodes, {
         id: phoneKey(world, phone),
