@@ -12,7 +12,7 @@ import type { Work } from '../core/work';
 import { describeRequest } from '../requests/kinds';
 import { openPrompt, promptLine } from '../texts/prompts';
 import { openRequestPrompt } from '../texts/requestPrompts';
-import { reachableParents, textParent } from '../texts/send';
+import { listSmsRecipients, textParent } from '../texts/send';
 import { paydayName } from './standing';
 
 interface Audience {
@@ -22,7 +22,7 @@ interface Audience {
 
 export async function readAudience(reader: Reader): Promise<Audience> {
   const [parents, requests] = await Promise.all([
-    reachableParents(reader),
+    listSmsRecipients(reader),
     reader.list(pendingRequests()),
   ]);
   return { parents, requests };

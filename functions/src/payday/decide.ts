@@ -16,7 +16,7 @@ import { countUse } from '../core/rateLimit';
 import { refuse } from '../core/refuse';
 import type { Work } from '../core/work';
 import { closePrompts } from '../texts/prompts';
-import { reachableParents, textParent } from '../texts/send';
+import { listSmsRecipients, textParent } from '../texts/send';
 import { markEarnings } from './earnings';
 import { hold } from './hold';
 import { goAhead } from './pay';
@@ -82,7 +82,7 @@ export async function decline(
   );
   const approver = payday.approvedAt ? payday.decidedBy : null;
   if (approver && approver.id !== decidedBy.id) {
-    const overruled = (await reachableParents(work)).find(
+    const overruled = (await listSmsRecipients(work)).find(
       ({ id }) => id === approver.id,
     );
     if (overruled && !(await countUse(work, OVERRULED_TEXTS, overruled.id))) {

@@ -11,14 +11,14 @@ import type { Work } from '../core/work';
 import { familyFunds } from '../ledger/balances';
 import { notifyParents } from '../notices/notify';
 import { changeThread } from '../texts/prompts';
-import { reachableParents, textParent } from '../texts/send';
+import { listSmsRecipients, textParent } from '../texts/send';
 import { readEarnings } from './earnings';
 
 /** Wednesday evening: the chores that still need a parent, and a warning if funds will fall short. */
 export async function remind(work: Work, family: Family) {
   const [earnings, parents, open, funds] = await Promise.all([
     readEarnings(work, family),
-    reachableParents(work),
+    listSmsRecipients(work),
     work.list(openPaydays()),
     familyFunds(work),
   ]);

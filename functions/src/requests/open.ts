@@ -16,8 +16,8 @@ import { countUse } from '../core/rateLimit';
 import { refuse } from '../core/refuse';
 import type { Work } from '../core/work';
 import { notifyParents } from '../notices/notify';
-import { askAboutRequest } from '../texts/requestPrompts';
-import { reachableParents } from '../texts/send';
+import { sendRequestPrompt } from '../texts/requestPrompts';
+import { canReceiveSms } from '../texts/send';
 import { decideRequest } from './decide';
 import { checkRequest, describeRequest, requestNotice } from './kinds';
 
@@ -46,16 +46,30 @@ const addRequest = (work: Work, draft: Draft & { byParent?: true }) =>
     createdAt: work.now,
   });
 
-async function askParents(work: Work, request: Request, name: string) {
-  const [parents, texted] =
-    request.amountCents >= TEXT_FROM_CENTS
-      ? await Promise.all([work.list(familyParents()), reachableParents(work)])
-      : [[], []];
-  if (texted.length > 0) {
-    await askAboutRequest(work, request, describeRequest(request, name));
+/**
+ * Prompts the parents by SMS if `request.amountCents` is at least `TEXT_FROM_CENTS`.
+ * Sends a push notification unless every parent receives that SMS.
+ */
+async function requestApproval(
+  work: Work,
+  request: Request,
+  childName: string,
+) {
+  const notice = { ...requestNotice('requestMade', request), name: childName };
+  if (request.amountCents < TEXT_FROM_CENTS) {
+    notifyParents(work, notice);
+    return;
   }
-  if (texted.length === 0 || texted.length < parents.length) {
-    notifyParents(work, { ...requestNotice('requestMade', request), name });
+  const parents = await work.list(familyParents());
+  const smsRecipients = parents.filter(parent =>
+    canReceiveSms(work.world, parent),
+  );
+  const description = describeRequest(request, childName);
+  for (const parent of smsRecipients) {
+    await sendRequestPrompt(work, parent, request, description);
+  }
+  if (smsRecipients.length < parents.length) {
+    notifyParents(work, notice);
   }
 }
 
@@ -74,7 +88,7 @@ export async function openRequest(work: Work, draft: Draft): Promise<Request> {
   if (tooOften) {
     refuse('askedTooOften', { max: MAX_REQUESTS_A_DAY });
   }
-  await askParents(work, request, child.displayName);
+  await requestApproval(work, request, child.displayName);
   return request;
 }
 

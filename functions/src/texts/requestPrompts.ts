@@ -1,8 +1,9 @@
 import { openRequestPrompts } from '../../../domain/queries/texts';
+import type { Parent } from '../../../domain/records/family';
 import type { Request } from '../../../domain/records/requests';
 import type { Work } from '../core/work';
 import { closePrompts, howToAnswer, openPrompt } from './prompts';
-import { reachableParents, textParent } from './send';
+import { textParent } from './send';
 
 export const openRequestPrompt = (
   work: Work,
@@ -11,22 +12,15 @@ export const openRequestPrompt = (
   summary: string,
 ) => openPrompt(work, parentId, { requestId, childId, summary });
 
-/** `description` is a sentence without its full stop, which names the child and the amount. */
-export async function askAboutRequest(
+/** `description` is one sentence with the child's name and the amount, and no trailing period. */
+export async function sendRequestPrompt(
   work: Work,
+  parent: Parent,
   request: Request,
   description: string,
 ) {
-  for (const parent of await reachableParents(work)) {
-    const prompt = await openRequestPrompt(
-      work,
-      parent.id,
-      request,
-      description,
-    );
-    const text = `${prompt.summary}. Reply ${howToAnswer(prompt)}.`;
-    textParent(work, parent, text);
-  }
+  const prompt = await openRequestPrompt(work, parent.id, request, description);
+  textParent(work, parent, `${prompt.summary}. Reply ${howToAnswer(prompt)}.`);
 }
 
 export const closeRequestPrompts = (work: Work, requestId: string) =>

@@ -3,6 +3,7 @@ import { Parents, type Parent } from '../../../domain/records/family';
 import { plainPunctuation, splitText } from '../../../domain/texts/format';
 import { Reader } from '../core/reader';
 import { transact, type Work } from '../core/work';
+import type { World } from '../core/world';
 import { enqueue, type Task } from '../outbox/task';
 import { setTexts } from './optIn';
 
@@ -57,18 +58,18 @@ export function textParent(work: Work, parent: Parent, text: string) {
   }
 }
 
-/** The parents who want texts and can get them. */
-export async function reachableParents(reader: Reader) {
-  const parents = reader.world.gateways.sms
-    ? await reader.list(familyParents())
-    : [];
-  return parents.filter(
-    ({ smsOptIn, phoneLostAt }) => smsOptIn && phoneLostAt === null,
-  );
+export function canReceiveSms(world: World, parent: Parent): boolean {
+  const hasSmsGateway = world.gateways.sms !== undefined;
+  return hasSmsGateway && parent.smsOptIn && parent.phoneLostAt === null;
+}
+
+export async function listSmsRecipients(reader: Reader) {
+  const parents = await reader.list(familyParents());
+  return parents.filter(parent => canReceiveSms(reader.world, parent));
 }
 
 export async function textParents(work: Work, body: string) {
-  for (const parent of await reachableParents(work)) {
+  for (const parent of await listSmsRecipients(work)) {
     textParent(work, parent, body);
   }
 }
