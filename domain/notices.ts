@@ -18,6 +18,7 @@ export const NOTICE_KINDS = [
   'topUpDisputed',
   'withdrawalFailed',
   'cardDeclined',
+  'cardholderLeft',
   'parentSignedIn',
 ] as const;
 export type NoticeKind = (typeof NOTICE_KINDS)[number];

@@ -8,7 +8,9 @@ type Destination = {
     : [Name, RootParams[Name]];
 }[keyof RootParams];
 
-function forParent({
+const PARENT_HOME: Destination = ['ParentTabs', { screen: 'ParentHome' }];
+
+function getParentDestination({
   kind,
   childId,
   subjectId,
@@ -29,14 +31,18 @@ function forParent({
       return ['Withdraw'];
     case 'parentSignedIn':
       return ['Devices'];
+    case 'cardDeclined':
+    case 'cardholderLeft':
+      return childId ? ['SpendCard', { childId }] : PARENT_HOME;
     default:
-      return childId
-        ? [kind === 'cardDeclined' ? 'SpendCard' : 'ChildDetail', { childId }]
-        : ['ParentTabs', { screen: 'ParentHome' }];
+      return childId ? ['ChildDetail', { childId }] : PARENT_HOME;
   }
 }
 
-function forChild({ kind, subjectId }: Notice, childId: string): Destination {
+function getChildDestination(
+  { kind, subjectId }: Notice,
+  childId: string,
+): Destination {
   switch (kind) {
     case 'choresApproved':
     case 'choreRejected':
@@ -51,6 +57,7 @@ function forChild({ kind, subjectId }: Notice, childId: string): Destination {
         ? ['PaySlip', { childId, paydayId: subjectId }]
         : ['PaySlips', { childId }];
     case 'cardDeclined':
+    case 'cardholderLeft':
       return ['SpendCard', { childId }];
     default:
       return ['ChildHome'];
@@ -59,4 +66,6 @@ function forChild({ kind, subjectId }: Notice, childId: string): Destination {
 
 /** The screen that a tap on a notice opens, with its params. */
 export const noticeDestination = (notice: Notice, { role, userId }: Session) =>
-  role === 'parent' ? forParent(notice) : forChild(notice, userId);
+  role === 'parent'
+    ? getParentDestination(notice)
+    : getChildDestination(notice, userId);
