@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { PhoneField } from '../../components/form/PhoneField';
 import { useCall } from '../../hooks/useCall';
 import { useFinish } from '../../hooks/useFinish';
+import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useParents } from '../../hooks/useParents';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { EntryForm } from '../SignIn/EntryForm';
@@ -16,6 +17,7 @@ function ProveNumber({ phone, onRetype }: { phone: string; onRetype(): void }) {
   const { t } = useTranslation();
   const finish = useFinish();
   const call = useCall('changePhone');
+  const offlineReason = useOfflineReason();
   const form = useSchemaForm(textedCodeSchema, { code: '' });
   const shown = { phone: formatPhone(phone) };
   const submit = form.submit(
@@ -31,6 +33,7 @@ function ProveNumber({ phone, onRetype }: { phone: string; onRetype(): void }) {
       call={call}
       error={form.error}
       submitLabel={t('account.phone.submit')}
+      disabledReason={offlineReason}
       onSubmit={submit}
     >
       <TextedCodeField
@@ -51,6 +54,7 @@ export default function ChangePhoneScreen() {
   const { t } = useTranslation();
   const current = useParents().data?.me.phone;
   const call = useCall('requestCode');
+  const offlineReason = useOfflineReason();
   const [texted, setTexted] = useState<string>();
   const form = useSchemaForm(
     signInCalls.requestCode.input.refine(({ phone }) => phone !== current, {
@@ -71,6 +75,7 @@ export default function ChangePhoneScreen() {
       call={call}
       error={form.error}
       submitLabel={t('signIn.phone.submit')}
+      disabledReason={offlineReason}
       onSubmit={submit}
     >
       <PhoneField

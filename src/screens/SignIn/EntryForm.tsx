@@ -11,6 +11,8 @@ interface Props extends PropsWithChildren<IntroProps> {
   call: EntryStatus;
   error: string | undefined;
   submitLabel: string;
+  /** If set, the submit button is disabled and this text is rendered with it. */
+  disabledReason?: string;
   onSubmit(): void;
 }
 
@@ -20,6 +22,7 @@ export function EntryForm({
   call,
   error,
   submitLabel,
+  disabledReason,
   onSubmit,
   children,
   ...intro
@@ -29,7 +32,12 @@ export function EntryForm({
   ) : (
     <>
       <ErrorBanner text={call.busy ? undefined : error} />
-      <Button label={submitLabel} busy={call.busy} onPress={onSubmit} />
+      <Button
+        label={submitLabel}
+        busy={call.busy}
+        disabledReason={disabledReason}
+        onPress={onSubmit}
+      />
     </>
   );
   return (
