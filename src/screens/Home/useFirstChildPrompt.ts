@@ -2,19 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useChildren } from '../../hooks/useFamily';
 
-/** Leads a family without children to Add Child, once a launch. Says whether that is settled. */
+/**
+ * Navigates to `ChildForm` if the first result of the children query is empty and the calling
+ * screen still has focus. Returns true after that result has been checked.
+ */
 export function useFirstChildPrompt() {
   const navigation = useNavigation();
-  const count = useChildren().data?.length;
-  const [settled, setSettled] = useState(false);
+  const childCount = useChildren().data?.length;
+  const [hasChecked, setHasChecked] = useState(false);
   useEffect(() => {
-    if (settled || count === undefined) {
+    if (hasChecked || childCount === undefined) {
       return;
     }
-    if (count === 0) {
+    if (childCount === 0 && navigation.isFocused()) {
       navigation.navigate('ChildForm', {});
     }
-    setSettled(true);
-  }, [settled, count, navigation]);
-  return settled;
+    setHasChecked(true);
+  }, [hasChecked, childCount, navigation]);
+  return hasChecked;
 }
