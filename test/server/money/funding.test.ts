@@ -189,3 +189,16 @@ describe('a disputed top-up of 20.00, of which a child has 15.00', () => {
     expect(new Set(accounts)).toEqual(new Set(['family', 'spend']));
   });
 });
+
+test('cancelTopUp is refused, and the top-up stays pending, when the processor times out', async () => {
+  const { driver, family, processor, read } = await newHousehold();
+  const { topUpId } = await startTopUp(driver, family, 2500);
+  await processor.setBehaviour('timeOut');
+
+  const refusal = await refusalOf(
+    driver.call(family.owner, 'cancelTopUp', { topUpId }),
+  );
+
+  expect(refusal.code).toBe('cancelUnconfirmed');
+  expect((await read().need(TopUps, topUpId)).status).toBe('pending');
+});

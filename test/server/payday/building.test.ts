@@ -253,3 +253,14 @@ test('rebuilding a pending payday keeps what it had and adds what came late, a l
   expect((await buildPayday(driver, family)).totalCents).toBe(500);
   expect(await home.texts(/payday/i)).toEqual([]);
 });
+
+test('rebuildPayday is refused, and the payday is unchanged, when the new total is zero', async () => {
+  const { driver, family, maya, payday: getPayday } = await household();
+  const expectedPayday = await buildPayday(driver, family);
+  await updateChild(driver, family, maya.id, { allowanceCents: 0 });
+
+  const refusal = await refusalOf(rebuildPayday(driver, family.owner, FRIDAY));
+
+  expect(refusal.code).toBe('nothingToPay');
+  expect(await getPayday()).toEqual(expectedPayday);
+});
