@@ -6,7 +6,7 @@ import { useSession } from '../hooks/useSession';
 import { useAppDispatch } from '../hooks/useStore';
 import { followNotices, registerForPush } from '../store/notices';
 import { navigationRef } from './navigationRef';
-import { noticeDestination } from './noticeDestination';
+import { getNoticeDestination } from './noticeDestination';
 
 /** Goes after the navigator, so that a tap which launched the app finds the screens ready. */
 export function Notices() {
@@ -22,7 +22,7 @@ export function Notices() {
 
   useEffect(() => {
     function open(notice: Notice) {
-      const [name, params = {}] = noticeDestination(notice, session);
+      const [name, params = {}] = getNoticeDestination(notice, session);
       navigationRef.dispatch(
         CommonActions.navigate(name, params, { pop: true }),
       );

@@ -65,7 +65,10 @@ function getChildDestination(
 }
 
 /** The screen that a tap on a notice opens, with its params. */
-export const noticeDestination = (notice: Notice, { role, userId }: Session) =>
+export const getNoticeDestination = (
+  notice: Notice,
+  { role, userId }: Session,
+) =>
   role === 'parent'
     ? getParentDestination(notice)
     : getChildDestination(notice, userId);

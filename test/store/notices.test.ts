@@ -1,6 +1,6 @@
 import { NOTICE_KINDS } from '../../domain/notices';
 import { wordNotice } from '../../src/i18n/wordNotice';
-import { noticeDestination } from '../../src/navigation/noticeDestination';
+import { getNoticeDestination } from '../../src/navigation/noticeDestination';
 import { routes } from '../../src/navigation/routes';
 import { createStore } from '../../src/store/createStore';
 import {
@@ -33,7 +33,7 @@ test.each(NOTICE_KINDS)(
     const { title, body } = wordNotice({ kind, ...facts });
     expect(`${title} ${body}`).not.toMatch(/notices\.|{{|undefined|NaN/);
     for (const role of ['parent', 'child']) {
-      const [screen] = noticeDestination(
+      const [screen] = getNoticeDestination(
         { kind, ...facts },
         { role, userId: 'maya' },
       );

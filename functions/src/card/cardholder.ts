@@ -6,10 +6,7 @@ import { notifyChild, notifyParents } from '../notices/notify';
 import { textParents } from '../texts/send';
 import { changeStatus } from './status';
 
-/**
- * Closes every open card whose `holderId` is `cardholder.id`, and notifies the child and the parents.
- * Call it after deleting the cardholder's `Parents` record, so that they are not an SMS recipient.
- */
+/** Closes every open card whose `holderId` is `cardholder.id`, and notifies the child and the parents. */
 export async function closeCardsByHolder(work: Work, cardholder: Parent) {
   const familyCards = await work.list(openCards());
   const holderCards = familyCards.filter(

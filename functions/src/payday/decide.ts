@@ -82,11 +82,14 @@ export async function decline(
   );
   const approver = payday.approvedAt ? payday.decidedBy : null;
   if (approver && approver.id !== decidedBy.id) {
-    const overruled = (await listSmsRecipients(work)).find(
+    const overruledParent = (await listSmsRecipients(work)).find(
       ({ id }) => id === approver.id,
     );
-    if (overruled && !(await countUse(work, OVERRULED_TEXTS, overruled.id))) {
-      textParent(work, overruled, await standingOf(work, held));
+    if (
+      overruledParent &&
+      !(await countUse(work, OVERRULED_TEXTS, overruledParent.id))
+    ) {
+      textParent(work, overruledParent, await standingOf(work, held));
     }
   }
   return held;

@@ -50,7 +50,7 @@ const addRequest = (work: Work, draft: Draft & { byParent?: true }) =>
  * Prompts the parents by SMS if `request.amountCents` is at least `TEXT_FROM_CENTS`.
  * Sends a push notification unless every parent receives that SMS.
  */
-async function requestApproval(
+async function notifyParentsOfRequest(
   work: Work,
   request: Request,
   childName: string,
@@ -88,7 +88,7 @@ export async function openRequest(work: Work, draft: Draft): Promise<Request> {
   if (tooOften) {
     refuse('askedTooOften', { max: MAX_REQUESTS_A_DAY });
   }
-  await requestApproval(work, request, child.displayName);
+  await notifyParentsOfRequest(work, request, child.displayName);
   return request;
 }
 

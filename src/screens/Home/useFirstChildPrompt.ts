@@ -9,15 +9,15 @@ import { useChildren } from '../../hooks/useFamily';
 export function useFirstChildPrompt() {
   const navigation = useNavigation();
   const childCount = useChildren().data?.length;
-  const [hasChecked, setHasChecked] = useState(false);
+  const [hasCheckedChildCount, setHasCheckedChildCount] = useState(false);
   useEffect(() => {
-    if (hasChecked || childCount === undefined) {
+    if (hasCheckedChildCount || childCount === undefined) {
       return;
     }
     if (childCount === 0 && navigation.isFocused()) {
       navigation.navigate('ChildForm', {});
     }
-    setHasChecked(true);
-  }, [hasChecked, childCount, navigation]);
-  return hasChecked;
+    setHasCheckedChildCount(true);
+  }, [hasCheckedChildCount, childCount, navigation]);
+  return hasCheckedChildCount;
 }

@@ -1,4 +1,4 @@
-import { activeCard, orderCard, swipe } from '../../../dev/driver/card';
+import { cardOrder, swipe } from '../../../dev/driver/card';
 import { addChild, addCoParent, startFamily } from '../../../dev/driver/family';
 import { balancesOf, giveMoney } from '../../../dev/driver/money';
 import { lastText } from '../../../dev/driver/payday';
@@ -20,8 +20,18 @@ beforeEach(async () => {
   await giveMoney(driver, family, child.id, { spend: INITIAL_SPEND_CENTS });
 });
 
-function createActiveCard(cardholder) {
-  return activeCard(driver, { owner: cardholder }, child.id);
+async function createOrderedCard(cardholderSignIn) {
+  const order = cardOrder(child.id);
+  const { cardId } = await driver.call(cardholderSignIn, 'orderCard', order);
+  await driver.settle();
+  return cardId;
+}
+
+async function createActiveCard(cardholderSignIn) {
+  const cardId = await createOrderedCard(cardholderSignIn);
+  await driver.call(cardholderSignIn, 'activateCard', { cardId });
+  await driver.settle();
+  return cardId;
 }
 
 async function leaveFamily() {
@@ -52,7 +62,7 @@ test("leaveFamily closes the co-parent's card at the issuer", async () => {
 });
 
 test('leaveFamily closes a card that has not been activated', async () => {
-  const cardId = await orderCard(driver, { owner: coParent.signIn }, child.id);
+  const cardId = await createOrderedCard(coParent.signIn);
 
   await leaveFamily();
 
@@ -69,7 +79,8 @@ test("leaveFamily does not close the owner's card", async () => {
 
 test('a hold that expires after the card closes returns to Spend', async () => {
   const cardId = await createActiveCard(coParent.signIn);
-  const { purchase } = await swipe(driver, cardId, 400);
+  const { purchase, approved } = await swipe(driver, cardId, 400);
+  expect(approved).toBe(true);
   await leaveFamily();
 
   await driver.controls.cards.tell(purchase, { kind: 'expiry' });

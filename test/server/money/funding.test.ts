@@ -190,7 +190,7 @@ describe('a disputed top-up of 20.00, of which a child has 15.00', () => {
   });
 });
 
-test('cancelTopUp is refused, and the top-up stays pending, when the processor times out', async () => {
+test('cancelTopUp is refused when the processor times out', async () => {
   const { driver, family, processor, read } = await newHousehold();
   const { topUpId } = await startTopUp(driver, family, 2500);
   await processor.setBehaviour('timeOut');

@@ -254,7 +254,7 @@ test('rebuilding a pending payday keeps what it had and adds what came late, a l
   expect(await home.texts(/payday/i)).toEqual([]);
 });
 
-test('rebuildPayday is refused, and the payday is unchanged, when the new total is zero', async () => {
+test('rebuildPayday is refused when the new total is zero', async () => {
   const { driver, family, maya, payday: getPayday } = await household();
   const expectedPayday = await buildPayday(driver, family);
   await updateChild(driver, family, maya.id, { allowanceCents: 0 });
