@@ -3,7 +3,7 @@ import { openCards } from '../../../domain/queries/card';
 import { Children, type Parent } from '../../../domain/records/family';
 import type { Work } from '../core/work';
 import { notifyChild, notifyParents } from '../notices/notify';
-import { textParents } from '../texts/send';
+import { listSmsRecipients, textParent } from '../texts/send';
 import { changeStatus } from './status';
 
 /** Closes every open card whose `holderId` is `cardholder.id`, and notifies the child and the parents. */
@@ -12,6 +12,10 @@ export async function closeCardsByHolder(work: Work, cardholder: Parent) {
   const holderCards = familyCards.filter(
     card => card.holderId === cardholder.id,
   );
+  if (holderCards.length === 0) {
+    return;
+  }
+  const smsRecipients = await listSmsRecipients(work);
   for (const card of holderCards) {
     changeStatus(work, card, 'closed');
 
@@ -23,9 +27,9 @@ export async function closeCardsByHolder(work: Work, cardholder: Parent) {
     };
     notifyChild(work, child.id, notice);
     notifyParents(work, notice);
-    await textParents(
-      work,
-      `${child.displayName}'s Spend Card was in ${cardholder.displayName}'s name, so it closed when they left the family. The money stays in Spend. You can order a new card in the app.`,
-    );
+    const smsBody = `${child.displayName}'s Spend Card was in ${cardholder.displayName}'s name, so it closed when they left the family. The money stays in Spend. You can order a new card in the app.`;
+    for (const parent of smsRecipients) {
+      textParent(work, parent, smsBody);
+    }
   }
 }
