@@ -1,9 +1,8 @@
-import { cardOrder, swipe } from '../../../dev/driver/card';
-import { addChild, addCoParent, startFamily } from '../../../dev/driver/family';
+import { activeCard, orderCard, swipe } from '../../../dev/driver/card';
+import { addCoParent } from '../../../dev/driver/family';
 import { balancesOf, giveMoney } from '../../../dev/driver/money';
 import { lastText } from '../../../dev/driver/payday';
-import { Cards } from '../../../domain/records/card';
-import { newDriver } from '../../support/server';
+import { withChild } from './setUp';
 
 const INITIAL_SPEND_CENTS = 1500;
 
@@ -11,27 +10,21 @@ let driver;
 let family;
 let child;
 let coParent;
+let getCard;
 
 beforeEach(async () => {
-  driver = newDriver();
-  family = await startFamily(driver);
-  child = await addChild(driver, family);
+  ({ driver, family, child, cardOf: getCard } = await withChild());
   coParent = await addCoParent(driver, family);
   await giveMoney(driver, family, child.id, { spend: INITIAL_SPEND_CENTS });
 });
 
-async function createOrderedCard(cardholderSignIn) {
-  const order = cardOrder(child.id);
-  const { cardId } = await driver.call(cardholderSignIn, 'orderCard', order);
-  await driver.settle();
-  return cardId;
+// `orderCard` and `activeCard` call the backend as `owner`, who becomes the cardholder.
+function createOrderedCard(cardholderSignIn) {
+  return orderCard(driver, { owner: cardholderSignIn }, child.id);
 }
 
-async function createActiveCard(cardholderSignIn) {
-  const cardId = await createOrderedCard(cardholderSignIn);
-  await driver.call(cardholderSignIn, 'activateCard', { cardId });
-  await driver.settle();
-  return cardId;
+function createActiveCard(cardholderSignIn) {
+  return activeCard(driver, { owner: cardholderSignIn }, child.id);
 }
 
 async function leaveFamily() {
@@ -40,7 +33,7 @@ async function leaveFamily() {
 }
 
 async function getCardStatus(cardId) {
-  const card = await driver.read(family.familyId).need(Cards, cardId);
+  const card = await getCard(cardId);
   return card.status;
 }
 

@@ -1,16 +1,17 @@
 import { newPhone } from '../../../dev/driver/family';
 import { MAX_CODES_PER_CALLER_HOURLY } from '../../../domain/calls/signIn';
 import { newDriver, refusalOf } from '../../support/server';
+import { repeat } from './support';
 
 function requestCodeFrom(driver, ipAddress) {
   driver.address = ipAddress;
   return driver.call(null, 'requestCode', { phone: newPhone() });
 }
 
-async function exhaustRateLimit(driver, ipAddress) {
-  for (let index = 0; index < MAX_CODES_PER_CALLER_HOURLY; index++) {
-    await requestCodeFrom(driver, ipAddress);
-  }
+function exhaustRateLimit(driver, ipAddress) {
+  return repeat(MAX_CODES_PER_CALLER_HOURLY, () =>
+    requestCodeFrom(driver, ipAddress),
+  );
 }
 
 test.each([
